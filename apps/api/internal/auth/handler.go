@@ -1,0 +1,88 @@
+package auth
+
+import (
+	"context"
+
+	"loggia/api/internal/centers"
+	"loggia/api/internal/openapi"
+	"loggia/api/internal/platform/access"
+	"loggia/api/internal/platform/convert"
+)
+
+// Handler implements the operations tagged auth.
+type Handler struct {
+	service *Service
+}
+
+// NewHandler returns a Handler.
+func NewHandler(service *Service) *Handler {
+	return &Handler{service: service}
+}
+
+// Login handles POST /auth/login.
+func (h *Handler) Login(ctx context.Context, request openapi.LoginRequestObject) (openapi.LoginResponseObject, error) {
+	tokens, err := h.service.Login(ctx, string(request.Body.Email), request.Body.Password, access.GetClientAddress(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.Login200JSONResponse(tokens), nil
+}
+
+// RefreshTokens handles POST /auth/refresh.
+func (h *Handler) RefreshTokens(ctx context.Context, request openapi.RefreshTokensRequestObject) (openapi.RefreshTokensResponseObject, error) {
+	tokens, err := h.service.RefreshTokens(ctx, request.Body.RefreshToken)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.RefreshTokens200JSONResponse(tokens), nil
+}
+
+// Logout handles POST /auth/logout.
+func (h *Handler) Logout(ctx context.Context, request openapi.LogoutRequestObject) (openapi.LogoutResponseObject, error) {
+	if err := h.service.Logout(ctx, request.Body.RefreshToken); err != nil {
+		return nil, err
+	}
+	return openapi.Logout204Response{}, nil
+}
+
+// GetCurrentUser handles GET /me.
+func (h *Handler) GetCurrentUser(ctx context.Context, _ openapi.GetCurrentUserRequestObject) (openapi.GetCurrentUserResponseObject, error) {
+	principal := access.GetPrincipal(ctx)
+	profile, err := h.service.GetProfile(ctx, principal)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetCurrentUser200JSONResponse(toAPIUser(principal, profile)), nil
+}
+
+func toAPIUser(principal access.Principal, profile Profile) openapi.User {
+	user := openapi.User{
+		ID:                  profile.ID,
+		Email:               profile.Email,
+		DisplayName:         profile.DisplayName,
+		Role:                openapi.Role(profile.Role),
+		CenterIds:           principal.GetCenterIDs(),
+		PartnerID:           profile.PartnerID,
+		PartnerName:         profile.PartnerName,
+		Active:              profile.Active,
+		PushEnabled:         profile.PushEnabled,
+		EmailEnabled:        profile.EmailEnabled,
+		DeletionRequestedAt: profile.DeletionRequestedAt,
+	}
+	user.Centers = convert.MapSlice(profile.Centers, func(center centers.Center) openapi.Center {
+		membership := principal.GetCenter(center.ID)
+		return openapi.Center{
+			ID:                center.ID,
+			Name:              center.Name,
+			Timezone:          center.Timezone,
+			EmployeeID:        membership.EmployeeID,
+			CanAnswerMessages: membership.CanAnswerMessages,
+			CreatedAt:         center.CreatedAt,
+			Version:           center.Version,
+		}
+	})
+	if len(user.Centers) > 0 {
+		user.EmployeeID = user.Centers[0].EmployeeID
+	}
+	return user
+}

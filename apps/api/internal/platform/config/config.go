@@ -1,0 +1,44 @@
+// Package config parses the server's environment variables.
+package config
+
+import (
+	"fmt"
+	"net/url"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minJWTSecretBytes = 32
+
+// Config holds the settings of one server instance.
+type Config struct {
+	DatabaseURL    string   `env:"DATABASE_URL,notEmpty"`
+	RedisURL       string   `env:"REDIS_URL,notEmpty"`
+	SMTPURL        string   `env:"SMTP_URL,notEmpty"`
+	MailFrom       string   `env:"MAIL_FROM,notEmpty"`
+	MediaURL       string   `env:"MEDIA_URL,notEmpty"`
+	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
+	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`
+	HTTPAddr       string   `env:"HTTP_ADDR" envDefault:":8080"`
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+}
+
+// Parse reads a Config from environment and reports every missing variable in one error.
+func Parse(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	if len(config.JWTSecret) < minJWTSecretBytes {
+		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(config.JWTSecret), minJWTSecretBytes)
+	}
+	if publicURL, err := url.Parse(config.PublicURL); err != nil || publicURL.Host == "" {
+		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an absolute URL", config.PublicURL)
+	}
+	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
+	for index, proxy := range config.TrustedProxies {
+		config.TrustedProxies[index] = strings.TrimSpace(proxy)
+	}
+	return config, nil
+}

@@ -1,0 +1,46 @@
+package server
+
+import (
+	"net/http"
+
+	"loggia/api/internal/auth"
+	"loggia/api/internal/events"
+	"loggia/api/internal/openapi"
+)
+
+// The aliases give the embedded handlers distinct field names.
+type (
+	authHandler   = auth.Handler
+	eventsHandler = events.Handler
+)
+
+// apiHandler implements the generated interface with the promoted methods of the feature handlers.
+type apiHandler struct {
+	unimplementedOperations
+	*authHandler
+	*eventsHandler
+}
+
+// unimplementedOperations is one level deeper than the feature handlers, whose methods take precedence.
+type unimplementedOperations struct {
+	openapi.StrictServerInterface
+}
+
+// wireApplication constructs every service and handler.
+func wireApplication(deps Dependencies) application {
+	authService := auth.NewService(deps.DB, deps.Clock, deps.Config.JWTSecret)
+	eventService := events.NewService(deps.DB, deps.Clock)
+
+	return application{
+		authenticate: authService.AuthenticateToken,
+		handler: apiHandler{
+			authHandler:   auth.NewHandler(authService),
+			eventsHandler: events.NewHandler(eventService),
+		},
+		rawRoutes: []rawRoute{
+			{method: http.MethodGet, path: "/healthz", tokenSource: noToken, handler: reportLiveness},
+			{method: http.MethodGet, path: "/readyz", tokenSource: noToken, handler: reportReadiness(deps.DB)},
+		},
+		workers: []worker{},
+	}
+}
