@@ -80,6 +80,11 @@ func Close(db *gorm.DB) {
 	}
 }
 
+// NormalizeTime returns instant as a timestamptz column reads it back: in UTC, with microsecond precision.
+func NormalizeTime(instant time.Time) time.Time {
+	return instant.UTC().Truncate(time.Microsecond)
+}
+
 func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",

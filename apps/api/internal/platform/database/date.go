@@ -47,6 +47,16 @@ func (d Date) ToTime(hour, minute int, location *time.Location) time.Time {
 	return time.Date(year, month, day, hour, minute, 0, 0, location)
 }
 
+// GetStartTime returns the first instant of d in location.
+func (d Date) GetStartTime(location *time.Location) time.Time {
+	startTime := d.ToTime(0, 0, location)
+	if NewDate(startTime).Before(d) {
+		// Daylight saving time skips this midnight, so the date starts at the transition.
+		_, startTime = startTime.ZoneBounds()
+	}
+	return startTime
+}
+
 // String formats d as YYYY-MM-DD.
 func (d Date) String() string { return d.midnightUTC.Format(time.DateOnly) }
 

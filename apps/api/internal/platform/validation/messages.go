@@ -14,6 +14,8 @@ import (
 )
 
 const (
+	maxFieldErrors = 20
+
 	requiredMessage   = "This field is required."
 	invalidMessage    = "This value is not valid."
 	unstorableMessage = "This text contains a character that can't be saved."

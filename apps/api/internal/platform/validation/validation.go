@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"errors"
 	"net/http"
-	"net/mail"
 	"net/url"
 	"strconv"
 	"strings"
@@ -13,29 +12,9 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/google/uuid"
 
 	"loggia/api/internal/platform/apierror"
 )
-
-const maxFieldErrors = 20
-
-func init() {
-	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
-	openapi3.DefineStringFormatValidator("email", openapi3.NewCallbackValidator(func(address string) error {
-		return ValidateEmail("email", address)
-	}))
-}
-
-// ValidateEmail returns an error on field unless address is a bare e-mail address with a dotted domain.
-func ValidateEmail(field, address string) error {
-	parsed, err := mail.ParseAddress(address)
-	_, domain, _ := strings.Cut(address, "@")
-	if err != nil || parsed.Address != address || !strings.Contains(domain, ".") {
-		return apierror.InvalidField(field, formatMessages["email"])
-	}
-	return nil
-}
 
 // DecodeJSON parses data, trims every string except passwords, and validates the result against schema.
 func DecodeJSON(schema *openapi3.Schema, data []byte) (any, error) {
