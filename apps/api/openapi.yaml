@@ -2606,7 +2606,8 @@ components:
 
     TaskStatusFilter:
       type: string
-      enum: [open, overdue, unassigned, pending, in_progress, done, cancelled]
+      description: "`today` keeps open tasks that are due today, overdue or in progress."
+      enum: [open, today, overdue, unassigned, pending, in_progress, done, cancelled]
 
     TaskProgress:
       type: string
@@ -2701,9 +2702,10 @@ components:
 
     TaskCounts:
       type: object
-      required: [open, overdue, unassigned, pending, inProgress]
+      required: [open, today, overdue, unassigned, pending, inProgress]
       properties:
         open: {type: integer}
+        today: {type: integer}
         overdue: {type: integer}
         unassigned: {type: integer}
         pending: {type: integer}
