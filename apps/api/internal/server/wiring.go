@@ -5,6 +5,7 @@ import (
 
 	"loggia/api/internal/auth"
 	"loggia/api/internal/events"
+	"loggia/api/internal/media"
 	"loggia/api/internal/openapi"
 )
 
@@ -30,6 +31,7 @@ type unimplementedOperations struct {
 func wireApplication(deps Dependencies) application {
 	authService := auth.NewService(deps.DB, deps.Clock, deps.Config.JWTSecret)
 	eventService := events.NewService(deps.DB, deps.Clock)
+	mediaHandler := media.NewHandler(media.NewService(deps.DB, deps.Bucket, media.ReadChecks{}))
 
 	return application{
 		authenticate: authService.AuthenticateToken,
@@ -40,6 +42,8 @@ func wireApplication(deps Dependencies) application {
 		rawRoutes: []rawRoute{
 			{method: http.MethodGet, path: "/healthz", tokenSource: noToken, handler: reportLiveness},
 			{method: http.MethodGet, path: "/readyz", tokenSource: noToken, handler: reportReadiness(deps.DB)},
+			{method: http.MethodPost, path: "/media", bodyLimit: media.MaxRequestBytes, handler: mediaHandler.UploadMedia},
+			{method: http.MethodGet, path: "/media/:mediaKey", handler: mediaHandler.DownloadMedia},
 		},
 		workers: []worker{},
 	}
