@@ -3,6 +3,7 @@ package main
 
 import (
 	"context"
+	"flag"
 	"fmt"
 	"log/slog"
 	"maps"
@@ -25,7 +26,13 @@ import (
 // terminalSMTPURL is the value of Config.SMTPURL when SMTP_URL is unset.
 const terminalSMTPURL = "terminal:"
 
+var (
+	isEphemeral = flag.Bool("ephemeral", false, "use a new database and drop it on exit")
+	shouldSeed  = flag.Bool("seed", true, "insert the sample data into an empty database")
+)
+
 func main() {
+	flag.Parse()
 	if err := runDevServer(); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
@@ -48,6 +55,13 @@ func runDevServer() error {
 		defer redisServer.Close()
 		environment["REDIS_URL"] = "redis://" + redisServer.Addr()
 	}
+	if *isEphemeral {
+		dropEphemeralDatabase, err := selectEphemeralDatabase(environment)
+		if err != nil {
+			return err
+		}
+		defer dropEphemeralDatabase()
+	}
 	settings, err := parseConfig(environment)
 	if err != nil {
 		return err
@@ -61,8 +75,10 @@ func runDevServer() error {
 	if err := database.Migrate(ctx, deps.DB); err != nil {
 		return err
 	}
-	if err := seedIfEmpty(ctx, deps); err != nil {
-		return fmt.Errorf("seed sample data: %w", err)
+	if *shouldSeed {
+		if err := seedIfEmpty(ctx, deps); err != nil {
+			return fmt.Errorf("seed sample data: %w", err)
+		}
 	}
 	return serveAPI(ctx, deps)
 }

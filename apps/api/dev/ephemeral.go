@@ -1,0 +1,40 @@
+package main
+
+import (
+	"context"
+	"crypto/rand"
+	"fmt"
+	"net/url"
+	"os"
+	"strings"
+
+	"loggia/api/internal/platform/database"
+)
+
+// selectEphemeralDatabase points DATABASE_URL at a new database name on the same server and returns
+// the function that drops that database.
+func selectEphemeralDatabase(environment map[string]string) (func(), error) {
+	databaseURL, err := url.Parse(environment["DATABASE_URL"])
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	name := "loggia_ephemeral_" + strings.ToLower(rand.Text())
+	databaseURL.Path = "/" + name
+	environment["DATABASE_URL"] = databaseURL.String()
+
+	return func() {
+		if err := dropDatabase(context.Background(), databaseURL.String(), name); err != nil {
+			fmt.Fprintf(os.Stderr, "drop database %s: %v\n", name, err)
+		}
+	}, nil
+}
+
+func dropDatabase(ctx context.Context, databaseURL, name string) error {
+	connection, err := database.ConnectToServer(ctx, databaseURL)
+	if err != nil {
+		return err
+	}
+	defer func() { _ = connection.Close(ctx) }()
+	_, err = connection.Exec(ctx, "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)")
+	return err
+}
