@@ -25,8 +25,8 @@ func prepareRedis(t testing.TB, namespace string) string {
 	t.Cleanup(func() {
 		ctx := context.Background()
 		keys := client.Scan(ctx, 0, "*"+namespace+"*", 1000).Iterator()
-		for keys.Next(ctx) {
-			assert.NoError(t, client.Del(ctx, keys.Val()).Err())
+		for key := range keys.Vals(ctx) {
+			assert.NoError(t, client.Del(ctx, key).Err())
 		}
 		assert.NoError(t, keys.Err())
 	})
