@@ -92,6 +92,9 @@ func (s *Service) CancelFutureRegistrations(ctx context.Context, tx *gorm.DB, pa
 // lockEventForPartner locks a published event of the principal's center. The subquery runs first
 // and keeps the partner from being archived until tx ends.
 func lockEventForPartner(tx *gorm.DB, principal access.Principal, eventID uuid.UUID) (Event, error) {
+	if err := database.EnablePlanCache(tx); err != nil {
+		return Event{}, err
+	}
 	return lockEvent(tx.Where(
 		"published AND center_id = (SELECT center_id FROM partners WHERE id = ? AND NOT archived FOR SHARE)",
 		principal.PartnerID), eventID)
