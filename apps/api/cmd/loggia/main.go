@@ -23,8 +23,10 @@ import (
 const usage = `Usage: loggia <command>
 
 Commands:
-  serve     apply pending migrations and serve the API
-  migrate   apply pending migrations and exit`
+  serve          apply pending migrations and serve the API
+  migrate        apply pending migrations and exit
+  create-admin   create a center and its administrator, and print the invite link
+                 --email <address> --name <name> --center <name> --timezone <IANA name>`
 
 func main() {
 	if err := runCommand(os.Args[1:]); err != nil {
@@ -46,6 +48,8 @@ func runCommand(arguments []string) error {
 		return serveAPI(ctx, logger)
 	case "migrate":
 		return migrateDatabase(ctx, logger)
+	case "create-admin":
+		return createAdmin(ctx, arguments[1:], env.ToMap(os.Environ()), os.Stdout, logger)
 	case "help", "-h", "--help":
 		fmt.Println(usage)
 		return nil

@@ -1,0 +1,63 @@
+package accounts
+
+import (
+	"context"
+	"errors"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"loggia/api/internal/platform/apierror"
+	"loggia/api/internal/platform/mail"
+)
+
+const deepLinkPrefix = "loggia://set-password?code="
+
+var expiredHints = map[Purpose]string{
+	PurposeInvite: "Look for a newer invite in your inbox, or ask the center's administration to send one.",
+	PurposeReset:  "Open Loggia and tap “Forgot password?” to get a new one.",
+}
+
+// ShowLinkPage handles GET and HEAD /account-link. It never consumes the code, because mail scanners follow links.
+func (h *Handler) ShowLinkPage(c *gin.Context) {
+	page, err := h.renderLinkPage(c.Request.Context(), c.Query("code"), c.ClientIP())
+	if err != nil {
+		_ = c.Error(err)
+		return
+	}
+	c.Header("Referrer-Policy", "no-referrer")
+	c.Header("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'")
+	c.Header("X-Robots-Tag", "noindex")
+	c.Data(http.StatusOK, "text/html; charset=utf-8", []byte(page))
+}
+
+func (h *Handler) renderLinkPage(ctx context.Context, code, clientAddress string) (string, error) {
+	details, err := h.service.InspectCode(ctx, code, clientAddress)
+	if refusal, isRefusal := errors.AsType[*apierror.Error](err); isRefusal {
+		return buildRefusalPage(refusal, details.Purpose).RenderHTML()
+	}
+	if err != nil {
+		return "", err
+	}
+	page := buildMessage(details, formatCode(code))
+	page.ButtonText, page.ButtonURL = "Open Loggia", deepLinkPrefix+page.Code
+	return page.RenderHTML()
+}
+
+func buildRefusalPage(refusal *apierror.Error, purpose Purpose) mail.Message {
+	switch {
+	case errors.Is(refusal, errCodeUsed):
+		return mail.Message{
+			Heading:    refusal.Title,
+			Paragraphs: []string{"Your password is set. Sign in with your e-mail and that password."},
+			ButtonText: "Open Loggia",
+			ButtonURL:  "loggia://",
+		}
+	case errors.Is(refusal, errCodeExpired):
+		return mail.Message{Heading: refusal.Title, Paragraphs: []string{expiredHints[purpose]}}
+	case errors.Is(refusal, errCodeInvalid):
+		return mail.Message{Heading: "This link isn't valid", Paragraphs: []string{"Part of it may be missing. Open it again from your e-mail."}}
+	default:
+		return mail.Message{Heading: "This link can't be opened right now", Paragraphs: []string{refusal.Title}}
+	}
+}
