@@ -24,7 +24,7 @@ import (
 )
 
 // terminalSMTPURL is the value of Config.SMTPURL when SMTP_URL is unset.
-const terminalSMTPURL = "terminal:"
+const terminalSMTPURL = "smtp://terminal.invalid"
 
 var (
 	isEphemeral = flag.Bool("ephemeral", false, "use a new database and drop it on exit")
@@ -112,8 +112,9 @@ func openDependencies(ctx context.Context, settings config.Config) (server.Depen
 		return server.Dependencies{}, err
 	}
 	deps.IsOriginAllowed = isLoopbackOrigin
-	// Servers on different databases can share one Redis without taking each other's jobs.
-	deps.RedisNamespace = deps.DB.Migrator().CurrentDatabase()
+	if settings.SMTPURL == terminalSMTPURL {
+		deps.MailSender = terminalSender{}
+	}
 	return deps, nil
 }
 

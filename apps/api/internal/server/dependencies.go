@@ -15,6 +15,8 @@ import (
 	"loggia/api/internal/platform/clock"
 	"loggia/api/internal/platform/config"
 	"loggia/api/internal/platform/database"
+	"loggia/api/internal/platform/jobs"
+	"loggia/api/internal/platform/mail"
 )
 
 // Dependencies holds everything that an entry point hands to the server.
@@ -27,6 +29,8 @@ type Dependencies struct {
 	// RedisNamespace prefixes channel and queue names; the instances of one deployment share it.
 	RedisNamespace string
 	Bucket         *blob.Bucket
+	Jobs           *jobs.Runner
+	MailSender     mail.Sender
 	// IsOriginAllowed admits cross-origin browser requests; nil admits none.
 	IsOriginAllowed func(origin string) bool
 }
@@ -38,6 +42,10 @@ func OpenDependencies(ctx context.Context, settings config.Config, logger *slog.
 		// The cause is omitted because it can quote the password.
 		return Dependencies{}, errors.New("REDIS_URL is not a valid redis:// or rediss:// URL")
 	}
+	mailSender, err := mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return Dependencies{}, err
+	}
 	bucket, err := openBucket(ctx, settings.MediaURL)
 	if err != nil {
 		return Dependencies{}, fmt.Errorf("open MEDIA_URL: %w", err)
@@ -46,14 +54,19 @@ func OpenDependencies(ctx context.Context, settings config.Config, logger *slog.
 	if err != nil {
 		return Dependencies{}, errors.Join(err, bucket.Close())
 	}
+	redisClient := redis.NewClient(redisOptions)
+	// Servers on different databases can share one Redis without taking each other's jobs.
+	redisNamespace := db.Migrator().CurrentDatabase()
 	return Dependencies{
 		Config:         settings,
 		DB:             db,
 		Clock:          clock.System{},
 		Logger:         logger,
-		Redis:          redis.NewClient(redisOptions),
-		RedisNamespace: "loggia",
+		Redis:          redisClient,
+		RedisNamespace: redisNamespace,
 		Bucket:         bucket,
+		Jobs:           jobs.NewRunner(redisClient, redisNamespace, logger),
+		MailSender:     mailSender,
 	}, nil
 }
 

@@ -6,13 +6,17 @@ import (
 	"loggia/api/internal/auth"
 	"loggia/api/internal/events"
 	"loggia/api/internal/media"
+	"loggia/api/internal/notifications"
 	"loggia/api/internal/openapi"
+	"loggia/api/internal/platform/mail"
+	"loggia/api/internal/platform/realtime"
 )
 
 // The aliases give the embedded handlers distinct field names.
 type (
-	authHandler   = auth.Handler
-	eventsHandler = events.Handler
+	authHandler          = auth.Handler
+	eventsHandler        = events.Handler
+	notificationsHandler = notifications.Handler
 )
 
 // apiHandler implements the generated interface with the promoted methods of the feature handlers.
@@ -20,6 +24,7 @@ type apiHandler struct {
 	unimplementedOperations
 	*authHandler
 	*eventsHandler
+	*notificationsHandler
 }
 
 // unimplementedOperations is one level deeper than the feature handlers, whose methods take precedence.
@@ -29,6 +34,9 @@ type unimplementedOperations struct {
 
 // wireApplication constructs every service and handler.
 func wireApplication(deps Dependencies) application {
+	hub := realtime.NewHub(deps.Redis, deps.RedisNamespace, deps.Clock, deps.Logger)
+	outbox := mail.NewOutbox(deps.DB, deps.Clock, deps.Jobs, deps.MailSender, deps.Logger)
+	notificationService := notifications.NewService(deps.DB, deps.Clock, hub, outbox, deps.Config.PublicURL)
 	authService := auth.NewService(deps.DB, deps.Clock, deps.Config.JWTSecret)
 	eventService := events.NewService(deps.DB, deps.Clock)
 	mediaHandler := media.NewHandler(media.NewService(deps.DB, deps.Bucket, media.ReadChecks{}))
@@ -36,15 +44,17 @@ func wireApplication(deps Dependencies) application {
 	return application{
 		authenticate: authService.AuthenticateToken,
 		handler: apiHandler{
-			authHandler:   auth.NewHandler(authService),
-			eventsHandler: events.NewHandler(eventService),
+			authHandler:          auth.NewHandler(authService),
+			eventsHandler:        events.NewHandler(eventService),
+			notificationsHandler: notifications.NewHandler(notificationService),
 		},
 		rawRoutes: []rawRoute{
 			{method: http.MethodGet, path: "/healthz", tokenSource: noToken, handler: reportLiveness},
 			{method: http.MethodGet, path: "/readyz", tokenSource: noToken, handler: reportReadiness(deps.DB)},
 			{method: http.MethodPost, path: "/media", bodyLimit: media.MaxRequestBytes, handler: mediaHandler.UploadMedia},
 			{method: http.MethodGet, path: "/media/:mediaKey", handler: mediaHandler.DownloadMedia},
+			{method: http.MethodGet, path: notifications.RecordPagePath, tokenSource: noToken, handler: notifications.ServeRecordPage},
 		},
-		workers: []worker{},
+		workers: []worker{hub.Run, deps.Jobs.Run},
 	}
 }

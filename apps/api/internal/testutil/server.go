@@ -23,6 +23,7 @@ import (
 
 	"loggia/api/internal/platform/config"
 	"loggia/api/internal/platform/database"
+	"loggia/api/internal/platform/jobs"
 	"loggia/api/internal/server"
 )
 
@@ -61,6 +62,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		Logger:         slog.New(slog.NewJSONHandler(instance.Logs, nil)),
 		RedisNamespace: redisNamespace,
 		Bucket:         memblob.OpenBucket(nil),
+		MailSender:     &MailRecorder{},
 	}
 	instance.start(options)
 	return instance
@@ -86,6 +88,7 @@ func (s *Server) start(options []Option) {
 	for _, applyOption := range options {
 		applyOption(&s.Dependencies)
 	}
+	s.Jobs = jobs.NewRunner(s.Redis, s.RedisNamespace, s.Logger)
 	apiServer, err := server.New(s.Dependencies)
 	require.NoError(s.t, err)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")

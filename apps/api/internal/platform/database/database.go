@@ -16,6 +16,7 @@ import (
 	gormlogger "gorm.io/gorm/logger"
 
 	"loggia/api/internal/platform/clock"
+	"loggia/api/internal/platform/jobs/aftercommit"
 )
 
 const (
@@ -57,7 +58,7 @@ func Open(options Options) (*gorm.DB, error) {
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(maxIdleTime)
 
-	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: aftercommit.WrapPool(pool)}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                options.Clock.Now,
 		Logger: gormlogger.NewSlogLogger(options.Logger, gormlogger.Config{
