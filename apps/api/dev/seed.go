@@ -23,6 +23,7 @@ var seedFunctions = []func(ctx context.Context, tx *gorm.DB, data *sampleData) e
 	seedSecondCenter,
 	seedPasswords,
 	seedEvents,
+	seedMessages,
 }
 
 // sampleData holds the records of the main center that seed functions share.

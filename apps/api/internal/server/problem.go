@@ -38,7 +38,20 @@ func renderErrors(c *gin.Context) {
 		return
 	}
 
-	apiError, found := errors.AsType[*apierror.Error](translateError(lastError.Err))
+	problem := buildProblem(lastError.Err)
+	if apiError, found := errors.AsType[*apierror.Error](lastError.Err); found && apiError.RetryAfter > 0 {
+		c.Header("Retry-After", fmt.Sprintf("%.0f", math.Ceil(apiError.RetryAfter.Seconds())))
+	}
+	if problem.Status == http.StatusUnauthorized {
+		c.Header("WWW-Authenticate", "Bearer")
+	}
+	c.Header("Content-Type", "application/problem+json")
+	c.JSON(problem.Status, problem)
+}
+
+// buildProblem describes err for the client and hides the details of an unexpected error.
+func buildProblem(err error) openapi.Problem {
+	apiError, found := errors.AsType[*apierror.Error](translateError(err))
 	if !found {
 		apiError = &apierror.Error{Status: http.StatusInternalServerError, Code: "internal_error", Title: "Something went wrong on our side"}
 	}
@@ -48,14 +61,7 @@ func renderErrors(c *gin.Context) {
 			return openapi.FieldError(field)
 		}))
 	}
-	if apiError.RetryAfter > 0 {
-		c.Header("Retry-After", fmt.Sprintf("%.0f", math.Ceil(apiError.RetryAfter.Seconds())))
-	}
-	if apiError.Status == http.StatusUnauthorized {
-		c.Header("WWW-Authenticate", "Bearer")
-	}
-	c.Header("Content-Type", "application/problem+json")
-	c.JSON(apiError.Status, problem)
+	return problem
 }
 
 // translateError converts the library errors that a client causes and returns any other unchanged.

@@ -6,6 +6,7 @@ import (
 	"loggia/api/internal/auth"
 	"loggia/api/internal/events"
 	"loggia/api/internal/media"
+	"loggia/api/internal/messaging"
 	"loggia/api/internal/notifications"
 	"loggia/api/internal/openapi"
 	"loggia/api/internal/platform/mail"
@@ -17,6 +18,7 @@ type (
 	authHandler          = auth.Handler
 	eventsHandler        = events.Handler
 	notificationsHandler = notifications.Handler
+	messagingHandler     = messaging.Handler
 )
 
 // apiHandler implements the generated interface with the promoted methods of the feature handlers.
@@ -25,6 +27,7 @@ type apiHandler struct {
 	*authHandler
 	*eventsHandler
 	*notificationsHandler
+	*messagingHandler
 }
 
 // unimplementedOperations is one level deeper than the feature handlers, whose methods take precedence.
@@ -37,9 +40,12 @@ func wireApplication(deps Dependencies) application {
 	hub := realtime.NewHub(deps.Redis, deps.RedisNamespace, deps.Clock, deps.Logger)
 	outbox := mail.NewOutbox(deps.DB, deps.Clock, deps.Jobs, deps.MailSender, deps.Logger)
 	notificationService := notifications.NewService(deps.DB, deps.Clock, hub, outbox, deps.Config.PublicURL)
+	messagingService := messaging.NewService(deps.DB, deps.Clock, hub, deps.Jobs, notificationService)
+	socketHandler := messaging.SocketHandler{Service: messagingService, Logger: deps.Logger, BuildProblem: buildProblem, IsOriginAllowed: deps.IsOriginAllowed}
 	authService := auth.NewService(deps.DB, deps.Clock, deps.Config.JWTSecret)
 	eventService := events.NewService(deps.DB, deps.Clock)
-	mediaHandler := media.NewHandler(media.NewService(deps.DB, deps.Bucket, media.ReadChecks{}))
+	mediaHandler := media.NewHandler(media.NewService(deps.DB, deps.Bucket, media.ReadChecks{
+		messaging.MediaRecordType: messagingService.CanReadConversation}))
 
 	return application{
 		authenticate: authService.AuthenticateToken,
@@ -47,6 +53,7 @@ func wireApplication(deps Dependencies) application {
 			authHandler:          auth.NewHandler(authService),
 			eventsHandler:        events.NewHandler(eventService),
 			notificationsHandler: notifications.NewHandler(notificationService),
+			messagingHandler:     messaging.NewHandler(messagingService),
 		},
 		rawRoutes: []rawRoute{
 			{method: http.MethodGet, path: "/healthz", tokenSource: noToken, handler: reportLiveness},
@@ -54,6 +61,7 @@ func wireApplication(deps Dependencies) application {
 			{method: http.MethodPost, path: "/media", bodyLimit: media.MaxRequestBytes, handler: mediaHandler.UploadMedia},
 			{method: http.MethodGet, path: "/media/:mediaKey", handler: mediaHandler.DownloadMedia},
 			{method: http.MethodGet, path: notifications.RecordPagePath, tokenSource: noToken, handler: notifications.ServeRecordPage},
+			{method: http.MethodGet, path: "/ws", tokenSource: queryToken, handler: socketHandler.OpenSocket},
 		},
 		workers: []worker{hub.Run, deps.Jobs.Run},
 	}

@@ -12,6 +12,7 @@ import (
 	"loggia/api/internal/auth"
 	"loggia/api/internal/centers"
 	"loggia/api/internal/employees"
+	"loggia/api/internal/messaging"
 	"loggia/api/internal/partners"
 	"loggia/api/internal/platform/access"
 )
@@ -100,6 +101,7 @@ func (c Center) CreatePartner() Actor {
 	number := fixtureSequence.Add(1)
 	partner := partners.Partner{CenterID: c.ID, CompanyName: fmt.Sprintf("Store %d", number), TaxID: fmt.Sprintf("TAX%d", number)}
 	c.server.InsertRecord(&partner)
+	c.server.InsertRecord(&messaging.Conversation{CenterID: c.ID, PartnerID: partner.ID})
 	return c.CreatePartnerUser(Actor{Partner: partner, Premises: c.CreatePremises(&partner.ID)})
 }
 
