@@ -53,7 +53,7 @@ func (s *Service) sendReminder(ctx context.Context, tx *gorm.DB, conversationID 
 		return err
 	}
 	var latest Message
-	if err := filterUnread(selectMessages(tx), conversation, isStaff).Order("sequence DESC").Take(&latest).Error; err != nil {
+	if err := filterUnread(tx, conversation, isStaff).Order("sequence DESC").Take(&latest).Error; err != nil {
 		return err
 	}
 	conversation.GetSide(isStaff).RemindedSequence = latest.Sequence
@@ -69,7 +69,7 @@ func (s *Service) sendReminder(ctx context.Context, tx *gorm.DB, conversationID 
 		RecordType: openapi.RecordTypeConversation,
 		RecordID:   conversation.ID,
 		Title:      formatReminderTitle(conversation, isStaff),
-		Body:       latest.SenderName + ": " + cmp.Or(latest.Text, "Photo"),
+		Body:       cmp.Or(latest.Text, "Sent a photo"),
 		Audience:   notifications.Audience{UserIDs: participants.getSideUserIDs(isStaff)},
 	})
 }
