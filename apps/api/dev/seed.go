@@ -23,6 +23,7 @@ var seedFunctions = []func(ctx context.Context, tx *gorm.DB, data *sampleData) e
 	seedSecondCenter,
 	seedPasswords,
 	seedEvents,
+	seedTickets,
 	seedMessages,
 }
 

@@ -5,18 +5,22 @@ import (
 
 	"loggia/api/internal/auth"
 	"loggia/api/internal/events"
+	"loggia/api/internal/home"
 	"loggia/api/internal/media"
 	"loggia/api/internal/messaging"
 	"loggia/api/internal/notifications"
 	"loggia/api/internal/openapi"
 	"loggia/api/internal/platform/mail"
 	"loggia/api/internal/platform/realtime"
+	"loggia/api/internal/tickets"
 )
 
 // The aliases give the embedded handlers distinct field names.
 type (
 	authHandler          = auth.Handler
 	eventsHandler        = events.Handler
+	ticketsHandler       = tickets.Handler
+	homeHandler          = home.Handler
 	notificationsHandler = notifications.Handler
 	messagingHandler     = messaging.Handler
 )
@@ -26,6 +30,8 @@ type apiHandler struct {
 	unimplementedOperations
 	*authHandler
 	*eventsHandler
+	*ticketsHandler
+	*homeHandler
 	*notificationsHandler
 	*messagingHandler
 }
@@ -44,7 +50,14 @@ func wireApplication(deps Dependencies) application {
 	socketHandler := messaging.SocketHandler{Service: messagingService, Logger: deps.Logger, BuildProblem: buildProblem, IsOriginAllowed: deps.IsOriginAllowed}
 	authService := auth.NewService(deps.DB, deps.Clock, deps.Config.JWTSecret)
 	eventService := events.NewService(deps.DB, deps.Clock)
+	ticketService := tickets.NewService(deps.DB, deps.Clock, deps.Jobs, notificationService)
+	homeService := home.NewService(deps.DB, ticketService, eventService, []home.CountSource{
+		ticketService.AddHomeCounts,
+		notificationService.AddHomeCounts,
+	})
 	mediaHandler := media.NewHandler(media.NewService(deps.DB, deps.Bucket, media.ReadChecks{
+		tickets.TicketRecordType:  ticketService.CanReadTicket,
+		tickets.TaskRecordType:    ticketService.CanReadTask,
 		messaging.MediaRecordType: messagingService.CanReadConversation}))
 
 	return application{
@@ -52,6 +65,8 @@ func wireApplication(deps Dependencies) application {
 		handler: apiHandler{
 			authHandler:          auth.NewHandler(authService),
 			eventsHandler:        events.NewHandler(eventService),
+			ticketsHandler:       tickets.NewHandler(ticketService),
+			homeHandler:          home.NewHandler(homeService),
 			notificationsHandler: notifications.NewHandler(notificationService),
 			messagingHandler:     messaging.NewHandler(messagingService),
 		},
