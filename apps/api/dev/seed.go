@@ -22,6 +22,7 @@ var seedFunctions = []func(ctx context.Context, tx *gorm.DB, data *sampleData) e
 	seedMainCenter,
 	seedSecondCenter,
 	seedPasswords,
+	seedAccounts,
 	seedEvents,
 	seedTickets,
 	seedMessages,

@@ -3,13 +3,17 @@ package server
 import (
 	"net/http"
 
+	"loggia/api/internal/accounts"
 	"loggia/api/internal/auth"
+	"loggia/api/internal/centers"
+	"loggia/api/internal/employees"
 	"loggia/api/internal/events"
 	"loggia/api/internal/home"
 	"loggia/api/internal/media"
 	"loggia/api/internal/messaging"
 	"loggia/api/internal/notifications"
 	"loggia/api/internal/openapi"
+	"loggia/api/internal/partners"
 	"loggia/api/internal/platform/mail"
 	"loggia/api/internal/platform/realtime"
 	"loggia/api/internal/tickets"
@@ -17,6 +21,10 @@ import (
 
 // The aliases give the embedded handlers distinct field names.
 type (
+	accountsHandler      = accounts.Handler
+	centersHandler       = centers.Handler
+	employeesHandler     = employees.Handler
+	partnersHandler      = partners.Handler
 	authHandler          = auth.Handler
 	eventsHandler        = events.Handler
 	ticketsHandler       = tickets.Handler
@@ -29,6 +37,10 @@ type (
 type apiHandler struct {
 	unimplementedOperations
 	*authHandler
+	*accountsHandler
+	*centersHandler
+	*employeesHandler
+	*partnersHandler
 	*eventsHandler
 	*ticketsHandler
 	*homeHandler
@@ -51,18 +63,35 @@ func wireApplication(deps Dependencies) application {
 	authService := auth.NewService(deps.DB, deps.Clock, deps.Config.JWTSecret)
 	eventService := events.NewService(deps.DB, deps.Clock)
 	ticketService := tickets.NewService(deps.DB, deps.Clock, deps.Jobs, notificationService)
-	homeService := home.NewService(deps.DB, ticketService, eventService, []home.CountSource{
-		ticketService.AddHomeCounts,
-		notificationService.AddHomeCounts,
-	})
 	mediaHandler := media.NewHandler(media.NewService(deps.DB, deps.Bucket, media.ReadChecks{
 		tickets.TicketRecordType:  ticketService.CanReadTicket,
 		tickets.TaskRecordType:    ticketService.CanReadTask,
 		messaging.MediaRecordType: messagingService.CanReadConversation}))
+	accountService := accounts.NewService(deps.DB, deps.Clock, accounts.Dependencies{
+		Auth:              authService,
+		Outbox:            outbox,
+		PublicURL:         deps.Config.PublicURL,
+		StaffRecords:      employees.StaffRecords{},
+		DeactivationHooks: []accounts.DeactivationHook{ticketService.ReleaseUserWork, hub.CloseUserSockets},
+	})
+	accountHandler := accounts.NewHandler(accountService)
+	partnerService := partners.NewService(deps.DB, accountService, partners.Hooks{
+		CreateConversation:        messaging.CreateConversation,
+		CancelFutureRegistrations: eventService.CancelFutureRegistrations,
+	})
+	homeService := home.NewService(deps.DB, ticketService, eventService, []home.CountSource{
+		ticketService.AddHomeCounts,
+		notificationService.AddHomeCounts,
+		accountService.AddHomeCounts,
+	})
 
 	return application{
 		authenticate: authService.AuthenticateToken,
 		handler: apiHandler{
+			accountsHandler:      accountHandler,
+			centersHandler:       centers.NewHandler(centers.NewService(deps.DB, employees.CopyEmployee)),
+			employeesHandler:     employees.NewHandler(employees.NewService(deps.DB, accountService, ticketService.CountOpenTasks)),
+			partnersHandler:      partners.NewHandler(partnerService),
 			authHandler:          auth.NewHandler(authService),
 			eventsHandler:        events.NewHandler(eventService),
 			ticketsHandler:       tickets.NewHandler(ticketService),
@@ -73,6 +102,8 @@ func wireApplication(deps Dependencies) application {
 		rawRoutes: []rawRoute{
 			{method: http.MethodGet, path: "/healthz", tokenSource: noToken, handler: reportLiveness},
 			{method: http.MethodGet, path: "/readyz", tokenSource: noToken, handler: reportReadiness(deps.DB)},
+			{method: http.MethodGet, path: "/account-link", tokenSource: noToken, handler: accountHandler.ShowLinkPage},
+			{method: http.MethodHead, path: "/account-link", tokenSource: noToken, handler: accountHandler.ShowLinkPage},
 			{method: http.MethodPost, path: "/media", bodyLimit: media.MaxRequestBytes, handler: mediaHandler.UploadMedia},
 			{method: http.MethodGet, path: "/media/:mediaKey", handler: mediaHandler.DownloadMedia},
 			{method: http.MethodGet, path: notifications.RecordPagePath, tokenSource: noToken, handler: notifications.ServeRecordPage},
