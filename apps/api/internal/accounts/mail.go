@@ -12,7 +12,7 @@ import (
 
 const (
 	mailKind  = "password_request"
-	codeLabel = "Or open Loggia and paste this code:"
+	codeLabel = "Or paste this code in the app:"
 )
 
 // sendRequest stores a pending request whose mail is sent once tx commits.
