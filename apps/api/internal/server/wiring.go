@@ -82,6 +82,7 @@ func wireApplication(deps Dependencies) application {
 	homeService := home.NewService(deps.DB, ticketService, eventService, []home.CountSource{
 		ticketService.AddHomeCounts,
 		notificationService.AddHomeCounts,
+		messagingService.AddHomeCounts,
 		accountService.AddHomeCounts,
 	})
 
