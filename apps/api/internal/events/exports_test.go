@@ -13,8 +13,9 @@ import (
 	"loggia/api/internal/testutil"
 )
 
+// newService omits the notifier, which the methods for other features do not use.
 func (f fixture) newService() *events.Service {
-	return events.NewService(f.server.DB, f.server.Clock)
+	return events.NewService(f.server.DB, f.server.Clock, nil)
 }
 
 func (f fixture) archivePartner(partner testutil.Actor) {

@@ -39,7 +39,7 @@ func (h *Handler) ListEvents(ctx context.Context, request openapi.ListEventsRequ
 // CreateEvent handles POST /centers/{centerId}/events.
 func (h *Handler) CreateEvent(ctx context.Context, request openapi.CreateEventRequestObject) (openapi.CreateEventResponseObject, error) {
 	body := request.Body
-	view, err := h.service.CreateEvent(ctx, Event{
+	view, err := h.service.CreateEvent(ctx, access.GetPrincipal(ctx), Event{
 		CenterID:    request.CenterID,
 		Title:       body.Title,
 		Description: convert.GetOrDefault(body.Description, ""),
@@ -67,7 +67,7 @@ func (h *Handler) GetEvent(ctx context.Context, request openapi.GetEventRequestO
 // UpdateEvent handles PATCH /centers/{centerId}/events/{eventId}.
 func (h *Handler) UpdateEvent(ctx context.Context, request openapi.UpdateEventRequestObject) (openapi.UpdateEventResponseObject, error) {
 	body := request.Body
-	view, err := h.service.UpdateEvent(ctx, request.CenterID, request.EventID, EventPatch{
+	view, err := h.service.UpdateEvent(ctx, access.GetPrincipal(ctx), request.CenterID, request.EventID, EventPatch{
 		Version:     body.Version,
 		Title:       body.Title,
 		Description: body.Description,
@@ -85,7 +85,7 @@ func (h *Handler) UpdateEvent(ctx context.Context, request openapi.UpdateEventRe
 
 // CancelEvent handles POST /centers/{centerId}/events/{eventId}/cancel.
 func (h *Handler) CancelEvent(ctx context.Context, request openapi.CancelEventRequestObject) (openapi.CancelEventResponseObject, error) {
-	view, err := h.service.CancelEvent(ctx, request.CenterID, request.EventID)
+	view, err := h.service.CancelEvent(ctx, access.GetPrincipal(ctx), request.CenterID, request.EventID)
 	if err != nil {
 		return nil, err
 	}

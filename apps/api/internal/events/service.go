@@ -9,6 +9,8 @@ import (
 	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
 
+	"loggia/api/internal/notifications"
+	"loggia/api/internal/platform/access"
 	"loggia/api/internal/platform/apierror"
 	"loggia/api/internal/platform/clock"
 	"loggia/api/internal/platform/convert"
@@ -23,13 +25,14 @@ var (
 
 // Service implements the event and registration rules.
 type Service struct {
-	db    *gorm.DB
-	clock clock.Clock
+	db       *gorm.DB
+	clock    clock.Clock
+	notifier *notifications.Service
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, clock clock.Clock, notifier *notifications.Service) *Service {
+	return &Service{db: db, clock: clock, notifier: notifier}
 }
 
 // EventPatch holds the changes to the event at Version; nil and unspecified fields stay unchanged.
@@ -45,7 +48,7 @@ type EventPatch struct {
 }
 
 // CreateEvent stores a new event.
-func (s *Service) CreateEvent(ctx context.Context, event Event) (EventView, error) {
+func (s *Service) CreateEvent(ctx context.Context, principal access.Principal, event Event) (EventView, error) {
 	event.StartAt, event.EndAt = database.NormalizeTime(event.StartAt), database.NormalizeTime(event.EndAt)
 	if err := validateEvent(event); err != nil {
 		return EventView{}, err
@@ -54,13 +57,13 @@ func (s *Service) CreateEvent(ctx context.Context, event Event) (EventView, erro
 		if err := tx.Create(&event).Error; err != nil {
 			return fmt.Errorf("create event: %w", err)
 		}
-		return nil
+		return s.notifyPartners(ctx, tx, principal, Event{}, event)
 	})
 	return s.buildView(event), err
 }
 
 // UpdateEvent applies patch, checking it against the registrations that exist under the lock.
-func (s *Service) UpdateEvent(ctx context.Context, centerID, eventID uuid.UUID, patch EventPatch) (EventView, error) {
+func (s *Service) UpdateEvent(ctx context.Context, principal access.Principal, centerID, eventID uuid.UUID, patch EventPatch) (EventView, error) {
 	var updated Event
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		stored, err := lockEvent(tx.Where("center_id = ?", centerID), eventID)
@@ -77,13 +80,16 @@ func (s *Service) UpdateEvent(ctx context.Context, centerID, eventID uuid.UUID, 
 		if err := validateEvent(updated); err != nil {
 			return err
 		}
-		return writeEvent(tx, &updated)
+		if err := writeEvent(tx, &updated); err != nil {
+			return err
+		}
+		return s.notifyPartners(ctx, tx, principal, stored, updated)
 	})
 	return s.buildView(updated), err
 }
 
 // CancelEvent closes registration permanently and keeps the attendee list. Repeating it changes nothing.
-func (s *Service) CancelEvent(ctx context.Context, centerID, eventID uuid.UUID) (EventView, error) {
+func (s *Service) CancelEvent(ctx context.Context, principal access.Principal, centerID, eventID uuid.UUID) (EventView, error) {
 	var event Event
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		event, err = lockEvent(tx.Where("center_id = ?", centerID), eventID)
@@ -94,8 +100,12 @@ func (s *Service) CancelEvent(ctx context.Context, centerID, eventID uuid.UUID) 
 		if event.GetStatus(now) == StatusEnded {
 			return errEventEnded
 		}
+		previous := event
 		event.CancelledAt = &now
-		return writeEvent(tx, &event)
+		if err := writeEvent(tx, &event); err != nil {
+			return err
+		}
+		return s.notifyPartners(ctx, tx, principal, previous, event)
 	})
 	return s.buildView(event), err
 }

@@ -1,0 +1,6 @@
+const baseConfig = require("../tailwind.config")
+
+module.exports = {
+  ...baseConfig,
+  content: [...baseConfig.content, `${__dirname}/*.tsx`, `${__dirname}/browser/*.tsx`],
+}

@@ -1,0 +1,12 @@
+import type { ComponentType } from "react"
+import { createRequiredContext } from "@/lib/required-context"
+import type { DateTimePickerProps } from "./date-time-picker"
+import type { TokenStorage } from "./token-storage"
+
+/** The device capabilities that an entry point hands to the app. */
+export type Adapters = {
+  tokenStorage: TokenStorage
+  DateTimePicker: ComponentType<DateTimePickerProps>
+}
+
+export const [AdaptersContext, useAdapters] = createRequiredContext<Adapters>("AdaptersContext")

@@ -1,0 +1,69 @@
+import {
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from "react"
+import { type ScrollViewProps, View } from "react-native"
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
+import { useReducedMotion } from "react-native-reanimated"
+import { Banner } from "@/components/ui/banner"
+import { createFieldRegistry, FieldRegistryContext, measureFirstError } from "./field-registry"
+import type { FormSubmission } from "./use-app-form"
+
+/** Room under the focused input for its underline and error. */
+const FOCUSED_INPUT_MARGIN = 48
+
+type FormScrollViewProps = PropsWithChildren<{
+  form: FormSubmission
+  /** The height of what is pinned above the keyboard. */
+  footerHeight?: number
+  onScroll?: ScrollViewProps["onScroll"]
+}>
+
+/** Scrolls a form's fields: it keeps the focused one above the keyboard and reveals the first error. */
+export function FormScrollView({
+  form: { failureCount },
+  footerHeight = 0,
+  onScroll,
+  children,
+}: FormScrollViewProps): ReactNode {
+  const [registry] = useState(createFieldRegistry)
+  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null)
+  const contentRef = useRef<View>(null)
+  const isMotionReduced = useReducedMotion()
+
+  useEffect(() => {
+    if (failureCount === 0) return
+    // The fields render their errors in the next frame.
+    const frame = requestAnimationFrame(async () => {
+      const y = contentRef.current
+        ? await measureFirstError(registry, contentRef.current)
+        : undefined
+      if (y !== undefined) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced })
+    })
+    return () => cancelAnimationFrame(frame)
+  }, [failureCount, registry, isMotionReduced])
+
+  return (
+    <FieldRegistryContext value={registry}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        onScroll={onScroll}
+        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View ref={contentRef} collapsable={false}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+    </FieldRegistryContext>
+  )
+}
+
+export function FormErrorBanner({ form }: { form: FormSubmission }): ReactNode {
+  if (!form.errorMessage) return null
+  return <Banner icon="alert-circle-outline" tint="danger" title={form.errorMessage} />
+}

@@ -1,0 +1,49 @@
+import { getCredentials } from "@test/api-server"
+import { createFakeTokenStorage } from "@test/fake-adapters"
+import { createClient, renderApp, restartApp } from "@test/render-app"
+import { expectText, fillField, pressButton } from "@test/user-actions"
+
+async function signIn({ email, password }) {
+  await fillField("E-mail", email)
+  await fillField("Password", password)
+  await pressButton("Sign in")
+}
+
+test.each([
+  ["admin", "Open tickets"],
+  ["employee1", "Your tasks today"],
+  ["partner1", "Your open tickets"],
+])("%s signs in to the Home of that role", async (accountName, expectedText) => {
+  await renderApp()
+
+  await signIn(getCredentials(accountName))
+
+  await expectText(expectedText)
+})
+
+test("a wrong password shows the server's message", async () => {
+  await renderApp()
+
+  await signIn({ ...getCredentials("admin"), password: "wrong-password" })
+
+  await expectText(/e-mail or password/i)
+})
+
+test("a restart keeps the user signed in", async () => {
+  await renderApp()
+  await signIn(getCredentials("admin"))
+  await expectText("Open tickets")
+
+  restartApp()
+
+  await expectText("Open tickets")
+})
+
+test("tokens from an earlier install are cleared at first launch", async () => {
+  const tokenStorage = createFakeTokenStorage((await createClient("admin")).tokens)
+
+  await renderApp(undefined, undefined, { tokenStorage })
+
+  await expectText("Welcome back")
+  expect(await tokenStorage.readTokens()).toBeNull()
+})

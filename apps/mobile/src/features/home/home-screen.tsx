@@ -1,0 +1,48 @@
+import type { ReactNode } from "react"
+import { ScrollView, View } from "react-native"
+import { useRecordQuery } from "@/api/queries"
+import { Hero, HeroScreen } from "@/components/ui/hero"
+import { QueryBanner, QueryFallback, useRefreshControl } from "@/components/ui/query-states"
+import { AttentionLinks } from "./attention-links"
+import { HomeFigure } from "./home-figure"
+import { HomeHeader } from "./home-header"
+import { homeQuery } from "./home-queries"
+import { HomeSections } from "./home-sections"
+import { SetupSteps } from "./setup-steps"
+
+export function HomeScreen(): ReactNode {
+  const query = useRecordQuery(homeQuery)
+  const refreshControl = useRefreshControl(query.refetch)
+  const home = query.data
+  return (
+    <HeroScreen>
+      {(onScroll) => (
+        <ScrollView
+          onScroll={onScroll}
+          scrollEventThrottle={32}
+          refreshControl={refreshControl}
+          contentContainerClassName="pb-6"
+        >
+          <Hero>
+            <HomeHeader counts={home?.counts} />
+            {home && <HomeFigure counts={home.counts} />}
+          </Hero>
+          <View className="pt-2">
+            <QueryBanner query={query} />
+          </View>
+          <View className="px-page">
+            {home ? (
+              <>
+                {home.setup && <SetupSteps setup={home.setup} />}
+                <AttentionLinks counts={home.counts} />
+                <HomeSections home={home} />
+              </>
+            ) : (
+              <QueryFallback query={query} />
+            )}
+          </View>
+        </ScrollView>
+      )}
+    </HeroScreen>
+  )
+}

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from "@/lib/routes"
+
+export const partnerScreens: ScreenDefinition[] = []

@@ -1,0 +1,34 @@
+import { focusManager } from "@tanstack/react-query"
+import { type PropsWithChildren, type ReactNode, useEffect } from "react"
+import { useStore } from "zustand"
+import type { User } from "@/api/schema"
+import { CurrentCenterContext, CurrentUserContext, useSession } from "@/api/session-context"
+import { OfflineProvider } from "@/offline/offline-provider"
+
+/** Reloads the stored user at start and on each return to the foreground. */
+function useUserReload(): void {
+  const session = useSession()
+  useEffect(() => {
+    // On failure the stored user stays in effect; the token manager handles a refusal.
+    const reloadUser = (): void => void session.reloadUser().catch(() => undefined)
+    reloadUser()
+    return focusManager.subscribe((isFocused) => isFocused && reloadUser())
+  }, [session])
+}
+
+/** Holds everything that exists for one signed-in user and ends with their sign-out. */
+export function SignedInProviders({
+  user,
+  children,
+}: PropsWithChildren<{ user: User }>): ReactNode {
+  const selectedCenterId = useStore(useSession().store, (state) => state.selectedCenterId)
+  const center = user.centers.find(({ id }) => id === selectedCenterId) ?? user.centers[0] ?? null
+  useUserReload()
+  return (
+    <CurrentUserContext value={user}>
+      <CurrentCenterContext value={center}>
+        <OfflineProvider>{children}</OfflineProvider>
+      </CurrentCenterContext>
+    </CurrentUserContext>
+  )
+}

@@ -1,0 +1,28 @@
+import { TextInput } from "react-native"
+import type { Adapters } from "@/adapters/adapters"
+import type { TokenStorage } from "@/adapters/token-storage"
+import type { TokenPair } from "@/api/schema"
+
+export function createFakeTokenStorage(initialTokens: TokenPair | null = null): TokenStorage {
+  let storedTokens = initialTokens
+  return {
+    readTokens: async () => storedTokens,
+    writeTokens: async (tokens) => {
+      storedTokens = tokens
+    },
+    clearTokens: async () => {
+      storedTokens = null
+    },
+  }
+}
+
+function FakeDateTimePicker({ onConfirm }) {
+  return <TextInput testID="date-time-picker" onChangeText={onConfirm} />
+}
+
+export function createFakeAdapters(): Adapters {
+  return {
+    tokenStorage: createFakeTokenStorage(),
+    DateTimePicker: FakeDateTimePicker,
+  }
+}
