@@ -39,6 +39,9 @@ func (s *Service) CreateTicket(ctx context.Context, principal access.Principal, 
 	}
 	var detail TicketDetail
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := database.EnablePlanCache(tx); err != nil {
+			return err
+		}
 		ticketID, isReplay, err := idempotency.ClaimKey(tx, idempotency.Request{
 			UserID: principal.UserID, Key: idempotencyKey, Operation: "createTicket", Fields: input,
 			RecordID: convert.GetOrDefault(input.ID, uuid.New()),
