@@ -61,12 +61,8 @@ func wireApplication(deps Dependencies) application {
 	messagingService := messaging.NewService(deps.DB, deps.Clock, hub, deps.Jobs, notificationService)
 	socketHandler := messaging.SocketHandler{Service: messagingService, Logger: deps.Logger, BuildProblem: buildProblem, IsOriginAllowed: deps.IsOriginAllowed}
 	authService := auth.NewService(deps.DB, deps.Clock, deps.Config.JWTSecret)
-<<<<<<< ours
-	eventService := events.NewService(deps.DB, deps.Clock)
-	ticketService := tickets.NewService(deps.DB, deps.Clock, deps.Jobs, notificationService)
-=======
 	eventService := events.NewService(deps.DB, deps.Clock, notificationService)
->>>>>>> theirs
+	ticketService := tickets.NewService(deps.DB, deps.Clock, deps.Jobs, notificationService)
 	mediaHandler := media.NewHandler(media.NewService(deps.DB, deps.Bucket, media.ReadChecks{
 		tickets.TicketRecordType:  ticketService.CanReadTicket,
 		tickets.TaskRecordType:    ticketService.CanReadTask,
