@@ -37,10 +37,10 @@ func TestListUpcomingEvents_ReturnsNextPublishedEventsUpToLimit(t *testing.T) {
 	f.scheduleEvent("Future", "2027-04-01T10:00:00Z", "2027-04-01T11:00:00Z")
 	f.scheduleEvent("Running", "2027-03-01T10:00:00Z", "2027-03-02T10:00:00Z")
 
-	views, err := f.newService().ListUpcomingEvents(t.Context(), f.admin.LoadPrincipal(), f.center.ID, 2)
+	views, err := f.newService().ListUpcomingEvents(t.Context(), f.admin.LoadPrincipal(), f.center.ID, 1)
 
 	require.NoError(t, err)
-	assert.Equal(t, []string{"Running", "Future"}, convert.MapSlice(views, func(view events.EventView) string { return view.Title }))
+	assert.Equal(t, []string{"Future"}, convert.MapSlice(views, func(view events.EventView) string { return view.Title }))
 }
 
 func TestCancelFutureRegistrations_KeepsStartedEventsAndOtherPartners(t *testing.T) {

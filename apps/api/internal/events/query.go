@@ -54,11 +54,11 @@ func (s *Service) ListEvents(ctx context.Context, principal access.Principal, ce
 	return pagination.Page[EventView]{Items: views, NextCursor: page.NextCursor}, err
 }
 
-// ListUpcomingEvents returns the first limit published events that are neither ended nor cancelled.
+// ListUpcomingEvents returns the first limit published events that are neither started nor cancelled.
 func (s *Service) ListUpcomingEvents(ctx context.Context, principal access.Principal, centerID uuid.UUID, limit int) ([]EventView, error) {
 	var events []Event
 	err := s.db.WithContext(ctx).
-		Where("center_id = ? AND published AND cancelled_at IS NULL AND end_at > ?", centerID, s.clock.Now()).
+		Where("center_id = ? AND published AND cancelled_at IS NULL AND start_at > ?", centerID, s.clock.Now()).
 		Order("start_at, id").Limit(limit).Find(&events).Error
 	if err != nil {
 		return nil, fmt.Errorf("list upcoming events of center %s: %w", centerID, err)
