@@ -1,0 +1,98 @@
+package contracts
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"loggia/api/internal/media"
+	"loggia/api/internal/openapi"
+	"loggia/api/internal/platform/access"
+	"loggia/api/internal/platform/database"
+	"loggia/api/internal/platform/pagination"
+)
+
+// viewStatement selects the columns of ContractView. The sort key is negative for current contracts,
+// which ascend by end date, and positive for ended ones, which descend.
+const viewStatement = `
+	SELECT contracts.*, partners.company_name AS partner_name, premises.unit_code, premises.area_m2,
+		status, end_date - today AS days_left,
+		(DATE '10000-01-01' - end_date) * CASE WHEN status IN ('expired', 'terminated') THEN 1 ELSE -1 END AS sort_key
+	FROM contracts
+	JOIN partners ON partners.id = contracts.partner_id
+	JOIN premises ON premises.id = contracts.premises_id
+	CROSS JOIN CAST(? AS date) AS today
+	CROSS JOIN get_contract_status(start_date, end_date, terminated_at, today) AS status
+	WHERE contracts.center_id = ?`
+
+var contractKeyset = pagination.NewKeyset("sort_key", "id", pagination.Ascending,
+	func(view ContractView) (int, uuid.UUID) { return view.SortKey, view.ID })
+
+// ContractFilter narrows a list of contracts; a nil field does not filter.
+type ContractFilter struct {
+	Status     *openapi.ContractStatus
+	PremisesID *uuid.UUID
+	SearchTerm *string
+}
+
+// ListContracts returns a page of the contracts that principal may see: current ones by end date, then ended ones.
+func (s *Service) ListContracts(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter ContractFilter, request pagination.Request) (pagination.Page[ContractView], error) {
+	query := s.selectVisibleContracts(ctx, principal, centerID).Omit("parties", "clauses")
+	if filter.Status != nil {
+		query = query.Where("status = ?", *filter.Status)
+	}
+	if filter.PremisesID != nil {
+		query = query.Where("premises_id = ?", *filter.PremisesID)
+	}
+	query = database.FilterBySearch(query, filter.SearchTerm, "partner_name", "unit_code", "brand", "trade_category")
+	return pagination.FindPage(query, contractKeyset, request)
+}
+
+// GetContract returns a contract that principal may see, with its documents for an administrator.
+func (s *Service) GetContract(ctx context.Context, principal access.Principal, centerID, contractID uuid.UUID) (view ContractView, err error) {
+	if err := s.selectVisibleContracts(ctx, principal, centerID).Where("id = ?", contractID).Take(&view).Error; err != nil {
+		return ContractView{}, fmt.Errorf("get contract %s: %w", contractID, err)
+	}
+	if principal.IsAdmin() {
+		view.Documents, err = media.ListFiles(s.db.WithContext(ctx), view.DocumentKeys)
+	}
+	return view, err
+}
+
+// AddHomeCounts sets the number of expiring contracts for an administrator.
+func (s *Service) AddHomeCounts(ctx context.Context, principal access.Principal, centerID uuid.UUID, counts *openapi.HomeCounts) error {
+	if !principal.IsAdmin() {
+		return nil
+	}
+	var contractCount int64
+	err := s.selectVisibleContracts(ctx, principal, centerID).Where("status = ?", openapi.ContractStatusExpiring).Count(&contractCount).Error
+	if err != nil {
+		return fmt.Errorf("count expiring contracts of center %s: %w", centerID, err)
+	}
+	counts.ExpiringContracts = int(contractCount)
+	return nil
+}
+
+func (s *Service) selectVisibleContracts(ctx context.Context, principal access.Principal, centerID uuid.UUID) *gorm.DB {
+	today := principal.GetCenter(centerID).GetToday(s.clock.Now())
+	query := selectViews(s.db.WithContext(ctx), centerID, today)
+	if principal.IsAdmin() {
+		return query
+	}
+	return query.Where("partner_id = ? AND start_date <= ?", principal.PartnerID, today)
+}
+
+func selectViews(db *gorm.DB, centerID uuid.UUID, today database.Date) *gorm.DB {
+	return db.Table("(?) AS contract_views", gorm.Expr(viewStatement, today, centerID))
+}
+
+// findContract reads a contract of centerID; any other contractID gives a 404 error.
+func findContract(db *gorm.DB, centerID, contractID uuid.UUID) (Contract, error) {
+	var contract Contract
+	if err := db.Where("center_id = ? AND id = ?", centerID, contractID).Take(&contract).Error; err != nil {
+		return Contract{}, fmt.Errorf("find contract %s: %w", contractID, err)
+	}
+	return contract, nil
+}
