@@ -26,6 +26,8 @@ var seedFunctions = []func(ctx context.Context, tx *gorm.DB, data *sampleData) e
 	seedEvents,
 	seedTickets,
 	seedMessages,
+	seedContracts,
+	seedInventory,
 	seedNotifications,
 }
 

@@ -6,9 +6,11 @@ import (
 	"loggia/api/internal/accounts"
 	"loggia/api/internal/auth"
 	"loggia/api/internal/centers"
+	"loggia/api/internal/contracts"
 	"loggia/api/internal/employees"
 	"loggia/api/internal/events"
 	"loggia/api/internal/home"
+	"loggia/api/internal/inventory"
 	"loggia/api/internal/media"
 	"loggia/api/internal/messaging"
 	"loggia/api/internal/notifications"
@@ -29,6 +31,8 @@ type (
 	eventsHandler        = events.Handler
 	ticketsHandler       = tickets.Handler
 	homeHandler          = home.Handler
+	contractsHandler     = contracts.Handler
+	inventoryHandler     = inventory.Handler
 	notificationsHandler = notifications.Handler
 	messagingHandler     = messaging.Handler
 )
@@ -44,6 +48,8 @@ type apiHandler struct {
 	*eventsHandler
 	*ticketsHandler
 	*homeHandler
+	*contractsHandler
+	*inventoryHandler
 	*notificationsHandler
 	*messagingHandler
 }
@@ -63,10 +69,14 @@ func wireApplication(deps Dependencies) application {
 	authService := auth.NewService(deps.DB, deps.Clock, deps.Config.JWTSecret)
 	eventService := events.NewService(deps.DB, deps.Clock, notificationService)
 	ticketService := tickets.NewService(deps.DB, deps.Clock, deps.Jobs, notificationService)
+	contractService := contracts.NewService(deps.DB, deps.Clock, deps.Jobs, notificationService)
+	inventoryService := inventory.NewService(deps.DB, notificationService)
 	mediaHandler := media.NewHandler(media.NewService(deps.DB, deps.Bucket, media.ReadChecks{
-		tickets.TicketRecordType:  ticketService.CanReadTicket,
-		tickets.TaskRecordType:    ticketService.CanReadTask,
-		messaging.MediaRecordType: messagingService.CanReadConversation}))
+		tickets.TicketRecordType:     ticketService.CanReadTicket,
+		tickets.TaskRecordType:       ticketService.CanReadTask,
+		contracts.ContractRecordType: contractService.CanReadContractDocuments,
+		contracts.RetrofitRecordType: contractService.CanReadRetrofitFiles,
+		messaging.MediaRecordType:    messagingService.CanReadConversation}))
 	accountService := accounts.NewService(deps.DB, deps.Clock, accounts.Dependencies{
 		Auth:              authService,
 		Outbox:            outbox,
@@ -84,6 +94,8 @@ func wireApplication(deps Dependencies) application {
 		notificationService.AddHomeCounts,
 		messagingService.AddHomeCounts,
 		accountService.AddHomeCounts,
+		contractService.AddHomeCounts,
+		inventoryService.AddHomeCounts,
 	})
 
 	return application{
@@ -97,6 +109,8 @@ func wireApplication(deps Dependencies) application {
 			eventsHandler:        events.NewHandler(eventService),
 			ticketsHandler:       tickets.NewHandler(ticketService),
 			homeHandler:          home.NewHandler(homeService),
+			contractsHandler:     contracts.NewHandler(contractService),
+			inventoryHandler:     inventory.NewHandler(inventoryService),
 			notificationsHandler: notifications.NewHandler(notificationService),
 			messagingHandler:     messaging.NewHandler(messagingService),
 		},
