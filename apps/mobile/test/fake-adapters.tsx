@@ -2,6 +2,7 @@ import { TextInput } from "react-native"
 import type { Adapters } from "@/adapters/adapters"
 import type { TokenStorage } from "@/adapters/token-storage"
 import type { TokenPair } from "@/api/schema"
+import { createFakePhotoSource, createFakePhotoStorage } from "./fake-photos"
 
 export function createFakeTokenStorage(initialTokens: TokenPair | null = null): TokenStorage {
   let storedTokens = initialTokens
@@ -23,6 +24,9 @@ function FakeDateTimePicker({ onConfirm }) {
 export function createFakeAdapters(): Adapters {
   return {
     tokenStorage: createFakeTokenStorage(),
+    photoSource: createFakePhotoSource(),
+    photoStorage: createFakePhotoStorage(),
+    clearDownloads: async () => undefined,
     DateTimePicker: FakeDateTimePicker,
   }
 }

@@ -1,9 +1,15 @@
 import "./preview.css"
 import type { Adapters } from "@/adapters/adapters"
 import { BrowserDateTimePicker } from "./browser-date-time-picker"
+import { browserPhotoSource } from "./browser-photo-source"
+import { browserPhotoStorage } from "./browser-photo-storage"
 import { browserTokenStorage } from "./browser-token-storage"
 
 export const browserAdapters: Adapters = {
   tokenStorage: browserTokenStorage,
+  photoSource: browserPhotoSource,
+  photoStorage: browserPhotoStorage,
+  // A page cannot clear the browser's HTTP cache or its downloads.
+  clearDownloads: async () => undefined,
   DateTimePicker: BrowserDateTimePicker,
 }

@@ -1,11 +1,16 @@
 import type { ComponentType } from "react"
 import { createRequiredContext } from "@/lib/required-context"
 import type { DateTimePickerProps } from "./date-time-picker"
+import type { PhotoSource, PhotoStorage } from "./photos"
 import type { TokenStorage } from "./token-storage"
 
 /** The device capabilities that an entry point hands to the app. */
 export type Adapters = {
   tokenStorage: TokenStorage
+  photoSource: PhotoSource
+  photoStorage: PhotoStorage
+  /** Deletes cached images and downloaded documents. */
+  clearDownloads: () => Promise<void>
   DateTimePicker: ComponentType<DateTimePickerProps>
 }
 

@@ -43,3 +43,13 @@ export function monitorConnectivity(apiUrl: string): () => void {
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline())
 }
+
+/** Calls `listener` on each reconnect and each return to the foreground, and returns the function that stops it. */
+export function subscribeToResume(listener: () => void): () => void {
+  const unsubscribeOnline = onlineManager.subscribe((isOnline) => isOnline && listener())
+  const unsubscribeFocus = focusManager.subscribe((isFocused) => isFocused && listener())
+  return () => {
+    unsubscribeOnline()
+    unsubscribeFocus()
+  }
+}

@@ -1,9 +1,30 @@
 import { QueryClientProvider } from "@tanstack/react-query"
-import { type PropsWithChildren, type ReactNode, useState } from "react"
-import { createQueryClient } from "./query-client"
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react"
+import { View } from "react-native"
+import { useAdapters } from "@/adapters/adapters"
+import { useCurrentUser, useSession } from "@/api/session-context"
+import { createOfflineServices, OfflineServicesContext } from "./offline-services"
 
-/** Provides the signed-in user's query cache. */
+/** Provides the signed-in user's query cache and mutation queue, both restored before `children` render. */
 export function OfflineProvider({ children }: PropsWithChildren): ReactNode {
-  const [queryClient] = useState(createQueryClient)
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  const session = useSession()
+  const adapters = useAdapters()
+  const userId = useCurrentUser().id
+  const [services] = useState(() => createOfflineServices(session, adapters, userId))
+  const [isRestored, setIsRestored] = useState(false)
+  const [restoreError, setRestoreError] = useState<unknown>()
+
+  useEffect(() => {
+    services.restoreState().then(() => setIsRestored(true), setRestoreError)
+  }, [services])
+  // The effects of `children` run first, so their queue listeners see the first response.
+  useEffect(() => (isRestored ? services.startServices() : undefined), [isRestored, services])
+
+  if (restoreError) throw restoreError
+  if (!isRestored) return <View className="flex-1 bg-background" />
+  return (
+    <OfflineServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+    </OfflineServicesContext>
+  )
 }

@@ -1,8 +1,14 @@
 import type { Adapters } from "../adapters"
+import { devicePhotoSource } from "./device-photo-source"
+import { devicePhotoStorage } from "./device-photo-storage"
+import { clearDownloads } from "./downloads"
 import { NativeDateTimePicker } from "./native-date-time-picker"
 import { secureTokenStorage } from "./secure-token-storage"
 
 export const deviceAdapters: Adapters = {
   tokenStorage: secureTokenStorage,
+  photoSource: devicePhotoSource,
+  photoStorage: devicePhotoStorage,
+  clearDownloads,
   DateTimePicker: NativeDateTimePicker,
 }
