@@ -19,6 +19,7 @@ export type TestClient = ApiScope & { path: { centerId: string }; user: User; to
 
 export type ApiServer = {
   url: string
+  databaseUrl: string
   createClient: (accountName: AccountName) => Promise<TestClient>
   stop: () => Promise<void>
 }
@@ -76,8 +77,10 @@ export async function startApiServer({
     stdio: ["ignore", "pipe", "inherit"],
   })
   const exit = once(server, "exit")
+  let databaseUrl: string
   const url = await new Promise<string>((resolve, reject) => {
     server.stdout.on("data", (output) => {
+      databaseUrl ??= String(output).match(/Ephemeral database: (\S+)/)?.[1]
       const port = String(output).match(/Loggia API: \S+:(\d+)/)?.[1]
       if (port) resolve(`http://127.0.0.1:${port}`)
     })
@@ -89,6 +92,7 @@ export async function startApiServer({
 
   return {
     url,
+    databaseUrl,
     createClient: (accountName) => createTestClient(url, accountName),
     async stop() {
       server.kill()

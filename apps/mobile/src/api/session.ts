@@ -32,6 +32,8 @@ export type Session = {
   restoreUser: () => Promise<void>
   signInWithTokens: (tokens: TokenPair) => Promise<void>
   signInWithPassword: (credentials: LoginInput) => Promise<void>
+  /** Stores new tokens for the user who is signed in. */
+  replaceTokens: (tokens: TokenPair) => Promise<void>
   signOut: () => Promise<void>
   reloadUser: () => Promise<void>
   selectCenter: (centerId: string) => void
@@ -96,6 +98,8 @@ export function createSession(apiUrl: string, tokenStorage: TokenStorage): Sessi
 
     signInWithPassword: async (body) =>
       signInWithTokens(await readData(publicApi.POST("/auth/login", { body }))),
+
+    replaceTokens: tokenManager.setTokens,
 
     async signOut() {
       const tokens = await tokenManager.getTokens()

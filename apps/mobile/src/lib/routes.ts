@@ -29,7 +29,8 @@ export type RouteParams = {
   SignIn: undefined
   ForgotPassword: { email?: string } | undefined
   EnterCode: undefined
-  SetPassword: { code: string }
+  SetPassword: { code?: string } | undefined
+  AccountLink: { code?: string } | undefined
 
   Events: undefined
   Event: { eventId: string }
@@ -77,7 +78,7 @@ export type RouteParams = {
   PartnerUserForm: { partnerId: string }
   PremisesList: undefined
   Premises: { premisesId: string }
-  PremisesForm: { premisesId?: string } | undefined
+  PremisesForm: { premisesId?: string; partner?: SelectOption } | undefined
   Employees: undefined
   Employee: { employeeId: string }
   EmployeeForm: { employeeId?: string } | undefined

@@ -3,7 +3,7 @@ import type { ReactNode } from "react"
 import { useStore } from "zustand"
 import { useSession } from "@/api/session-context"
 import { usePalette, useThemeName } from "@/theme/use-palette"
-import { linking } from "./linking"
+import { signedInLinking, signedOutLinking } from "./linking"
 import { ScreenStack } from "./screen-stack"
 import { getSignedInScreens, SIGNED_OUT_SCREENS } from "./screens"
 import { SignedInProviders } from "./signed-in-providers"
@@ -27,7 +27,10 @@ function useNavigationTheme(): Theme {
 export function RootNavigator(): ReactNode {
   const user = useStore(useSession().store, (state) => state.user)
   return (
-    <NavigationContainer theme={useNavigationTheme()} linking={linking}>
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      linking={user ? signedInLinking : signedOutLinking}
+    >
       {user ? (
         <SignedInProviders key={user.id} user={user}>
           <ScreenStack screens={getSignedInScreens(user.role)} />
