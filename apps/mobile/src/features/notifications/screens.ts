@@ -1,3 +1,8 @@
 import type { ScreenDefinition } from "@/lib/routes"
+import { NotificationsScreen } from "./notifications-screen"
+import { RecordLinkScreen } from "./record-link-screen"
 
-export const notificationScreens: ScreenDefinition[] = []
+export const notificationScreens: ScreenDefinition[] = [
+  { name: "Notifications", component: NotificationsScreen },
+  { name: "RecordLink", component: RecordLinkScreen },
+]

@@ -1,0 +1,45 @@
+import type { Conversation, Message } from "@/api/schema"
+import type { TestClient } from "./api-server"
+
+export function buildMessage(overrides: Partial<Message> = {}): Message {
+  return {
+    id: `message-${overrides.sequence ?? 1}`,
+    conversationId: "conversation-1",
+    sequence: 1,
+    clientId: null,
+    senderId: "partner-user",
+    senderName: "Ana Torres",
+    fromStaff: false,
+    text: "Hello",
+    imageKey: null,
+    sentAt: "2027-03-10T18:00:00Z",
+    ...overrides,
+  }
+}
+
+/** Returns the conversation of a partner's client. */
+export async function getOwnConversation({ api, path }: TestClient): Promise<Conversation> {
+  return (await api.GET("/centers/{centerId}/conversations", { params: { path } })).data.items[0]
+}
+
+export async function sendMessage({ api }: TestClient, conversationId: string, text: string) {
+  await api.POST("/conversations/{conversationId}/messages", {
+    params: { path: { conversationId } },
+    body: { text },
+  })
+}
+
+/** Returns the first page of messages, oldest first. */
+export async function listMessages({ api }: TestClient, conversationId: string) {
+  const { data } = await api.GET("/conversations/{conversationId}/messages", {
+    params: { path: { conversationId }, query: { after: 0 } },
+  })
+  return data.items
+}
+
+export async function markRead({ api }: TestClient, conversationId: string, sequence: number) {
+  await api.POST("/conversations/{conversationId}/read", {
+    params: { path: { conversationId } },
+    body: { sequence },
+  })
+}
