@@ -11,8 +11,8 @@ import (
 	"loggia/api/internal/platform/database"
 )
 
-// selectEphemeralDatabase points DATABASE_URL at a new database name on the same server and returns
-// the function that drops that database.
+// selectEphemeralDatabase points DATABASE_URL at a new database name on the same server, prints it
+// for the test that started the process, and returns the function that drops that database.
 func selectEphemeralDatabase(environment map[string]string) (func(), error) {
 	databaseURL, err := url.Parse(environment["DATABASE_URL"])
 	if err != nil {
@@ -21,6 +21,7 @@ func selectEphemeralDatabase(environment map[string]string) (func(), error) {
 	name := "loggia_ephemeral_" + strings.ToLower(rand.Text())
 	databaseURL.Path = "/" + name
 	environment["DATABASE_URL"] = databaseURL.String()
+	fmt.Println("Ephemeral database:", databaseURL)
 
 	return func() {
 		if err := dropDatabase(context.Background(), databaseURL.String(), name); err != nil {

@@ -9,11 +9,12 @@ import { FormErrorBanner, FormScrollView } from "@/components/form/form-scroll-v
 import { TextField } from "@/components/form/text-field"
 import { useAppForm } from "@/components/form/use-app-form"
 import { Banner } from "@/components/ui/banner"
-import { Button } from "@/components/ui/button"
+import { Button, TextButton } from "@/components/ui/button"
 import { Hero, HeroScreen } from "@/components/ui/hero"
 import { useContentEndPadding } from "@/components/ui/screen"
 import { Text } from "@/components/ui/text"
 import { emailSchema } from "@/lib/field-schemas"
+import type { ScreenProps } from "@/lib/routes"
 import logo from "../../../assets/logo.png"
 
 const signInSchema = z.object({
@@ -32,7 +33,7 @@ const SIGN_OUT_NOTICES: Record<SignOutReason, { title: string; message: string }
   },
 }
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
   const session = useSession()
   const signOutReason = useStore(session.store, (state) => state.signOutReason)
   const paddingBottom = useContentEndPadding()
@@ -81,9 +82,22 @@ export function SignInScreen(): ReactNode {
               kind="password"
               onSubmit={form.submitForm}
             />
-            <View className="mt-3 gap-3">
+            <View className="-mt-1 items-start">
+              <TextButton
+                label="Forgot password?"
+                onPress={() =>
+                  navigation.navigate("ForgotPassword", { email: form.getValues("email") })
+                }
+              />
+            </View>
+            <View className="mt-2 gap-3">
               <FormErrorBanner form={form} />
               <Button label="Sign in" isBusy={form.isSubmitting} onPress={form.submitForm} />
+              <Button
+                label="I have an invite code"
+                variant="secondary"
+                onPress={() => navigation.navigate("EnterCode")}
+              />
             </View>
           </View>
         </FormScrollView>

@@ -1,3 +1,12 @@
 import type { ScreenDefinition } from "@/lib/routes"
+import { PartnerFormScreen } from "./partner-form-screen"
+import { PartnerScreen } from "./partner-screen"
+import { PartnerUserFormScreen } from "./partner-user-form-screen"
+import { PartnersScreen } from "./partners-screen"
 
-export const partnerScreens: ScreenDefinition[] = []
+export const partnerScreens: ScreenDefinition[] = [
+  { name: "Partners", component: PartnersScreen, roles: ["admin"] },
+  { name: "Partner", component: PartnerScreen },
+  { name: "PartnerForm", component: PartnerFormScreen, isForm: true, roles: ["admin"] },
+  { name: "PartnerUserForm", component: PartnerUserFormScreen, isForm: true, roles: ["admin"] },
+]

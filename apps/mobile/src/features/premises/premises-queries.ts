@@ -1,5 +1,6 @@
-import type { PagedQueryDefinition } from "@/api/queries"
-import type { operations, Premises } from "@/api/schema"
+import type { ApiScope, PagedQueryDefinition, RecordQueryDefinition } from "@/api/queries"
+import type { operations, Premises, PremisesInput, PremisesPatch } from "@/api/schema"
+import type { ApiCall } from "@/api/transport"
 
 type PremisesFilter = operations["listPremises"]["parameters"]["query"]
 
@@ -11,4 +12,31 @@ export function definePremisesListQuery(filter: PremisesFilter): PagedQueryDefin
         params: { path: { centerId }, query: { ...filter, cursor } },
       }),
   }
+}
+
+export function definePremisesQuery(premisesId: string): RecordQueryDefinition<Premises> {
+  return {
+    key: ["premises", premisesId],
+    fetchRecord: ({ api, centerId }) =>
+      api.GET("/centers/{centerId}/premises/{premisesId}", {
+        params: { path: { centerId, premisesId } },
+      }),
+  }
+}
+
+export function createPremises(
+  { api, centerId }: ApiScope,
+  body: PremisesInput,
+): ApiCall<Premises> {
+  return api.POST("/centers/{centerId}/premises", { params: { path: { centerId } }, body })
+}
+
+export function updatePremises(
+  { api, centerId }: ApiScope,
+  { premisesId, ...body }: PremisesPatch & { premisesId: string },
+): ApiCall<Premises> {
+  return api.PATCH("/centers/{centerId}/premises/{premisesId}", {
+    params: { path: { centerId, premisesId } },
+    body,
+  })
 }
