@@ -1,3 +1,21 @@
 import type { ScreenDefinition } from "@/lib/routes"
+import { TicketCommentScreen } from "./ticket-comment-screen"
+import { TicketEditScreen } from "./ticket-edit-screen"
+import { TicketFormScreen } from "./ticket-form-screen"
+import { TicketReasonScreen } from "./ticket-reason-screen"
+import { TicketScreen } from "./ticket-screen"
+import { TicketsScreen } from "./tickets-screen"
 
-export const ticketScreens: ScreenDefinition[] = []
+export const ticketScreens: ScreenDefinition[] = [
+  { name: "Tickets", component: TicketsScreen },
+  { name: "Ticket", component: TicketScreen },
+  { name: "TicketForm", component: TicketFormScreen, isForm: true },
+  { name: "TicketComment", component: TicketCommentScreen, isForm: true },
+  { name: "TicketEdit", component: TicketEditScreen, isForm: true, roles: ["admin"] },
+  {
+    name: "TicketReason",
+    component: TicketReasonScreen,
+    isForm: true,
+    roles: ["admin", "partner"],
+  },
+]

@@ -1,0 +1,109 @@
+import { StackActions, useNavigation } from "@react-navigation/native"
+import { randomUUID } from "expo-crypto"
+import { type ReactNode, useState } from "react"
+import { useApiMutation, useRecordCache } from "@/api/queries"
+import type { Task, Ticket } from "@/api/schema"
+import { useCurrentCenter } from "@/api/session-context"
+import { ChipField } from "@/components/form/chip-field"
+import { DateTimeField } from "@/components/form/date-time-field"
+import { FormRecordLoader, FormScreen } from "@/components/form/form-screen"
+import { SelectField } from "@/components/form/select-field"
+import { TextField } from "@/components/form/text-field"
+import { useAppForm } from "@/components/form/use-app-form"
+import { assigneeOptions } from "@/features/employees/employee-options"
+import { TicketSubject } from "@/features/tickets/form-subject"
+import { PRIORITY_OPTIONS } from "@/features/tickets/priority"
+import { defineTicketQuery } from "@/features/tickets/ticket-queries"
+import { getCenterToday } from "@/lib/dates"
+import type { ScreenProps } from "@/lib/routes"
+import { getNewTaskValues, type TaskFormValues, taskSchema, toTaskFormValues } from "./task-form"
+import { createTask, defineTaskQuery, updateTask } from "./task-queries"
+import { TASK_TYPES } from "./task-status"
+
+const TYPE_OPTIONS = Object.entries(TASK_TYPES).map(([value, type]) => ({ value, ...type }))
+
+export function TaskFormScreen({ route }: ScreenProps<"TaskForm">): ReactNode {
+  const { taskId, ticketId, ...source } = route.params ?? {}
+  const today = getCenterToday(useCurrentCenter().timezone)
+  if (taskId) {
+    return (
+      <FormRecordLoader title="Edit task" definition={defineTaskQuery(taskId)}>
+        {(task) => <TaskForm taskId={taskId} defaultValues={toTaskFormValues(task)} />}
+      </FormRecordLoader>
+    )
+  }
+  if (!ticketId) return <TaskForm defaultValues={getNewTaskValues(source, today)} />
+  return (
+    <FormRecordLoader title="New task" definition={defineTicketQuery(ticketId)}>
+      {(ticket) => <TaskForm ticket={ticket} defaultValues={getNewTaskValues(ticket, today)} />}
+    </FormRecordLoader>
+  )
+}
+
+type TaskFormProps = {
+  defaultValues: TaskFormValues
+  /** The task to edit. */
+  taskId?: string
+  /** The ticket to convert. */
+  ticket?: Ticket
+}
+
+function describeCreation({ assigneeName }: Task): string {
+  return assigneeName ? `Task sent to ${assigneeName}` : "Task created"
+}
+
+function TaskForm({ defaultValues, taskId, ticket }: TaskFormProps): ReactNode {
+  const navigation = useNavigation()
+  const cacheRecord = useRecordCache()
+  const creation = useApiMutation(createTask)
+  const update = useApiMutation(updateTask)
+  const [idempotencyKey] = useState(() => randomUUID())
+  const form = useAppForm({
+    schema: taskSchema,
+    defaultValues,
+    saveValues: ({ version, ...body }) =>
+      taskId
+        ? update.mutateAsync({ ...body, taskId, version })
+        : creation.mutateAsync({ ...body, ticketId: ticket?.id, idempotencyKey }),
+    confirmation: taskId ? "Task saved" : describeCreation,
+    onSaved(task) {
+      cacheRecord(defineTaskQuery(task.id), task)
+      if (taskId || ticket) navigation.goBack()
+      else navigation.dispatch(StackActions.replace("Task", { taskId: task.id }))
+    },
+  })
+  const { control } = form
+  return (
+    <FormScreen
+      title={taskId ? "Edit task" : "New task"}
+      form={form}
+      submitLabel={taskId ? "Save" : "Create task"}
+    >
+      {ticket && <TicketSubject ticket={ticket} />}
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What needs to be done?"
+      />
+      <SelectField
+        control={control}
+        name="assigneeEmployeeId"
+        label="Assignee"
+        source={assigneeOptions}
+        placeholder="Nobody yet"
+        isOptional
+      />
+      <DateTimeField control={control} name="dueDate" label="Due date" />
+      <ChipField control={control} name="priority" label="Priority" options={PRIORITY_OPTIONS} />
+      <ChipField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        kind="multiline"
+        placeholder="What should the assignee know?"
+      />
+    </FormScreen>
+  )
+}
