@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { useAdapters } from "@/adapters/adapters"
 import { useCurrentUser, useSession } from "@/api/session-context"
 import { createOfflineServices, OfflineServicesContext } from "./offline-services"
+import { QueueFailureToast } from "./queue-failure-toast"
 
 /** Provides the signed-in user's query cache and mutation queue, both restored before `children` render. */
 export function OfflineProvider({ children }: PropsWithChildren): ReactNode {
@@ -24,7 +25,10 @@ export function OfflineProvider({ children }: PropsWithChildren): ReactNode {
   if (!isRestored) return <View className="flex-1 bg-background" />
   return (
     <OfflineServicesContext value={services}>
-      <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={services.queryClient}>
+        {children}
+        <QueueFailureToast />
+      </QueryClientProvider>
     </OfflineServicesContext>
   )
 }

@@ -45,7 +45,11 @@ export function createOfflineServices(
   function refreshQueries({ type, entry }: QueueEvent): void {
     if (type !== "sent") return void queryClient.invalidateQueries()
     // A response that is already on its way can predate the write, so its request starts again.
-    void queryClient.refetchQueries({ fetchStatus: "fetching" })
+    for (const query of queryClient.getQueryCache().findAll({ fetchStatus: "fetching" })) {
+      void query.cancel({ silent: true })
+      // The query's state holds the error.
+      query.fetch(undefined, { meta: query.state.fetchMeta ?? undefined }).catch(() => undefined)
+    }
     // A message changes nothing that its response and the socket's frames do not carry.
     if (entry.kind !== "createMessage")
       void queryClient.invalidateQueries({}, { cancelRefetch: false })

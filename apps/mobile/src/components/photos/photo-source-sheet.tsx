@@ -5,26 +5,27 @@ import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { Row } from "@/components/ui/row"
 import { Sheet, type SheetDisclosure } from "@/components/ui/sheet"
+import { Spinner } from "@/components/ui/spinner"
+import { Text } from "@/components/ui/text"
 import { IconTile } from "@/components/ui/tile"
 
 type PhotoSourceSheetProps = {
   disclosure: SheetDisclosure
+  isImporting: boolean
   cameraPermission: CameraPermission
   onTakePhoto: () => void
   onChoosePhotos: () => void
   onOpenSettings: () => void
 }
 
-/** Offers the camera and the library, and explains a denied camera permission. */
-export function PhotoSourceSheet({
-  disclosure,
+function SourceOptions({
   cameraPermission,
   onTakePhoto,
   onChoosePhotos,
   onOpenSettings,
-}: PhotoSourceSheetProps): ReactNode {
+}: Omit<PhotoSourceSheetProps, "disclosure" | "isImporting">): ReactNode {
   return (
-    <Sheet disclosure={disclosure} title="Add a photo">
+    <>
       {(cameraPermission === "denied" || cameraPermission === "blocked") && (
         <View className="mb-2 gap-3">
           <Banner
@@ -48,6 +49,26 @@ export function PhotoSourceSheet({
         title="Choose from library"
         onPress={onChoosePhotos}
       />
+    </>
+  )
+}
+
+/** Offers the camera and the library, and explains a denied camera permission. */
+export function PhotoSourceSheet({
+  disclosure,
+  isImporting,
+  ...options
+}: PhotoSourceSheetProps): ReactNode {
+  return (
+    <Sheet disclosure={disclosure} title="Add a photo">
+      {isImporting ? (
+        <View className="min-h-[136px] items-center justify-center gap-3">
+          <Spinner />
+          <Text tone="muted">Getting your photos ready</Text>
+        </View>
+      ) : (
+        <SourceOptions {...options} />
+      )}
     </Sheet>
   )
 }

@@ -27,7 +27,7 @@ export function usePhotoPicker(
   const disclosure = useDisclosure()
   const [cameraPermission, setCameraPermission] = useState<CameraPermission>("undetermined")
   const [isImporting, setIsImporting] = useState(false)
-  // The screen stays usable during an import, so the result goes to the latest callback.
+  // The sheet can be dismissed during an import, so the result goes to the latest callback.
   const onPickRef = useRef(onPick)
   useEffect(() => {
     onPickRef.current = onPick
@@ -59,12 +59,15 @@ export function usePhotoPicker(
   }
 
   function pickPhotos(launchPicker: () => Promise<string[]>): void {
-    disclosure.close()
+    // The sheet stays open meanwhile, so that a form is not submitted without its photos.
     setIsImporting(true)
     launchPicker()
       .then(importPhotos)
       .catch(showError)
-      .finally(() => setIsImporting(false))
+      .finally(() => {
+        setIsImporting(false)
+        disclosure.close()
+      })
   }
 
   async function openSheet(): Promise<void> {
@@ -84,6 +87,7 @@ export function usePhotoPicker(
     sheet: (
       <PhotoSourceSheet
         disclosure={disclosure}
+        isImporting={isImporting}
         cameraPermission={cameraPermission}
         onTakePhoto={() => takePhoto().catch(showError)}
         onChoosePhotos={() => pickPhotos(() => photoSource.choosePhotos(maxCount))}

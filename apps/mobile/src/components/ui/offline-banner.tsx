@@ -1,8 +1,11 @@
+import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useCurrentCenter } from "@/api/session-context"
 import { formatDateTime, formatTime, getCenterToday, toCenterDate } from "@/lib/dates"
-import { joinCaption } from "@/lib/text"
+import { formatCount, joinCaption } from "@/lib/text"
 import { useIsOnline } from "@/offline/connectivity"
+import { hasFailed } from "@/offline/queue-entry"
+import { useQueueContents } from "@/offline/use-queue"
 import { Banner } from "./banner"
 
 function formatDataAge(updatedAt: Date, timeZone: string): string {
@@ -10,18 +13,40 @@ function formatDataAge(updatedAt: Date, timeZone: string): string {
   return `as of ${isToday ? formatTime(updatedAt, timeZone) : formatDateTime(updatedAt, timeZone)}`
 }
 
-/** Shown while the server is unreachable; `dataUpdatedAt` is 0 when nothing is cached. */
+/**
+ * Shown while the server is unreachable, and while a refused change waits for the user.
+ * `dataUpdatedAt` is 0 when nothing is cached.
+ */
 export function OfflineBanner({ dataUpdatedAt }: { dataUpdatedAt: number }): ReactNode {
+  const { navigate } = useNavigation()
   const { timezone } = useCurrentCenter()
-  if (useIsOnline()) return null
+  const { entries } = useQueueContents()
+  const isOnline = useIsOnline()
+  const failedCount = entries.filter(hasFailed).length
+  const openSync = (): void => navigate("Sync")
+
+  if (!isOnline) {
+    const label = failedCount > 0 ? `${failedCount} not sent` : `${entries.length} waiting`
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        tint="warning"
+        title={joinCaption(
+          "Offline",
+          dataUpdatedAt > 0 && formatDataAge(new Date(dataUpdatedAt), timezone),
+        )}
+        action={entries.length > 0 ? { label, onPress: openSync } : undefined}
+        className="mx-page mb-1"
+      />
+    )
+  }
+  if (failedCount === 0) return null
   return (
     <Banner
-      icon="cloud-offline-outline"
+      icon="sync-outline"
       tint="warning"
-      title={joinCaption(
-        "Offline",
-        dataUpdatedAt > 0 && formatDataAge(new Date(dataUpdatedAt), timezone),
-      )}
+      title={`${formatCount(failedCount, "change was", "changes were")} not sent`}
+      action={{ label: "Review", onPress: openSync }}
       className="mx-page mb-1"
     />
   )

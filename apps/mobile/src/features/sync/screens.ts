@@ -1,3 +1,4 @@
 import type { ScreenDefinition } from "@/lib/routes"
+import { SyncScreen } from "./sync-screen"
 
-export const syncScreens: ScreenDefinition[] = []
+export const syncScreens: ScreenDefinition[] = [{ name: "Sync", component: SyncScreen }]
