@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from "react"
 import { useStore } from "zustand"
 import type { User } from "@/api/schema"
 import { CurrentCenterContext, CurrentUserContext, useSession } from "@/api/session-context"
+import { useTicketCache } from "@/features/tickets/use-ticket-cache"
 import { OfflineProvider } from "@/offline/offline-provider"
 
 /** Reloads the stored user at start and on each return to the foreground. */
@@ -16,6 +17,12 @@ function useUserReload(): void {
   }, [session])
 }
 
+/** Runs the features' hooks that keep the offline cache current. */
+function FeatureCaches(): ReactNode {
+  useTicketCache()
+  return null
+}
+
 /** Holds everything that exists for one signed-in user and ends with their sign-out. */
 export function SignedInProviders({
   user,
@@ -27,7 +34,10 @@ export function SignedInProviders({
   return (
     <CurrentUserContext value={user}>
       <CurrentCenterContext value={center}>
-        <OfflineProvider>{children}</OfflineProvider>
+        <OfflineProvider>
+          <FeatureCaches />
+          {children}
+        </OfflineProvider>
       </CurrentCenterContext>
     </CurrentUserContext>
   )
