@@ -47,3 +47,20 @@ test("tokens from an earlier install are cleared at first launch", async () => {
   await expectText("Welcome back")
   expect(await tokenStorage.readTokens()).toBeNull()
 })
+
+test("an invalid link that starts the app leads back to sign-in", async () => {
+  await renderApp(undefined, "/set-password?code=K7QMD-2XWPA")
+  await expectText("This link doesn’t work")
+
+  await pressButton("Close")
+
+  await expectText("Welcome back")
+})
+
+test("a link that is opened while signed in continues after signing out", async () => {
+  await renderApp("partner1", "/set-password?code=K7QMD-2XWPA")
+
+  await pressButton("Sign out and continue")
+
+  await expectText("This link doesn’t work")
+})
