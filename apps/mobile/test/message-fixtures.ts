@@ -43,3 +43,17 @@ export async function markRead({ api }: TestClient, conversationId: string, sequ
     body: { sequence },
   })
 }
+
+/** An archived partner's conversation refuses new messages. */
+export async function setPartnerArchived(
+  { api, centerId }: TestClient,
+  partnerId: string,
+  archived: boolean,
+) {
+  const params = { path: { centerId, partnerId } }
+  const { data } = await api.GET("/centers/{centerId}/partners/{partnerId}", { params })
+  await api.PATCH("/centers/{centerId}/partners/{partnerId}", {
+    params,
+    body: { version: data.version, archived },
+  })
+}

@@ -19,6 +19,8 @@ import { formatAge } from "@/lib/dates"
 import { canUseMessages } from "@/lib/roles"
 import { useDisclosure } from "@/lib/use-disclosure"
 import { useNow } from "@/lib/use-now"
+import { getSyncStatus } from "@/offline/queue-entry"
+import { useQueueEntries } from "@/offline/use-queue"
 import { defineConversationQuery, defineInboxQuery, openConversation } from "./conversation-queries"
 import { formatPreview } from "./message-text"
 
@@ -34,6 +36,7 @@ function InboxRow({ conversation, now, onPress }: InboxRowProps): ReactNode {
   const { partnerName, lastMessage, unreadForStaff } = conversation
   const user = useCurrentUser()
   const { timezone } = useCurrentCenter()
+  const entries = useQueueEntries("createMessage", conversation.id)
   const unread = { label: `${unreadForStaff} unread`, marker: <Badge count={unreadForStaff} /> }
   return (
     <PreviewRow
@@ -41,6 +44,7 @@ function InboxRow({ conversation, now, onPress }: InboxRowProps): ReactNode {
       title={partnerName}
       preview={formatLastMessage(lastMessage, user.id)}
       time={lastMessage && formatAge(lastMessage.sentAt, timezone, now)}
+      status={getSyncStatus(entries)}
       unread={unreadForStaff > 0 ? unread : undefined}
       onPress={onPress}
     />

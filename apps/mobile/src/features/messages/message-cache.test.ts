@@ -1,13 +1,14 @@
 import { QueryObserver } from "@tanstack/react-query"
 import { buildMessage } from "@test/message-fixtures"
 import fc from "fast-check"
+import { toRecordQueryOptions } from "@/api/queries"
 import { createKeyFilter, refreshQueries } from "@/api/query-refresh"
 import { createQueryClient } from "@/offline/query-client"
 import {
   cacheMessage,
+  defineHistoryQuery,
   evictOlderMessages,
   loadOlderMessages,
-  toHistoryQueryOptions,
 } from "./message-cache"
 import { getContiguousSequence } from "./message-history"
 
@@ -37,7 +38,7 @@ function openConversation(initialCount: number) {
   const queryClient = createQueryClient()
   const { conversationId } = buildMessage()
   const scope = { api: { GET: listMessages }, centerId: "center-1", queryClient, conversationId }
-  const options = toHistoryQueryOptions(scope)
+  const options = toRecordQueryOptions(scope, defineHistoryQuery(queryClient, conversationId))
   new QueryObserver(queryClient, options).subscribe(() => undefined)
   const getHistory = () => queryClient.getQueryData(options.queryKey)
 

@@ -1,6 +1,6 @@
 // Pages, live frames and acknowledgements all merge into one cached MessageHistory per conversation.
-import { type QueryClient, type QueryKey, queryOptions } from "@tanstack/react-query"
-import { type ApiScope, MAX_PAGE_SIZE, type Page } from "@/api/queries"
+import type { QueryClient, QueryKey } from "@tanstack/react-query"
+import { type ApiScope, MAX_PAGE_SIZE, type Page, type RecordQueryDefinition } from "@/api/queries"
 import { createKeyFilter, refreshQueries } from "@/api/query-refresh"
 import type { Message } from "@/api/schema"
 import { readData } from "@/api/transport"
@@ -15,10 +15,10 @@ import {
 const PAGE_SIZE = 50
 
 /** Addresses one conversation on the server and in the cache. */
-export type HistoryScope = ApiScope & { queryClient: QueryClient; conversationId: string }
+type HistoryScope = ApiScope & { queryClient: QueryClient; conversationId: string }
 
-function getHistoryKey({ centerId, conversationId }: HistoryScope): QueryKey {
-  return [centerId, "messages", conversationId]
+function getHistoryKey({ centerId, queryClient, conversationId }: HistoryScope): QueryKey {
+  return [centerId, ...defineHistoryQuery(queryClient, conversationId).key]
 }
 
 function getCachedHistory(scope: HistoryScope): MessageHistory | undefined {
@@ -55,8 +55,16 @@ async function fetchHistory(scope: HistoryScope): Promise<MessageHistory> {
   return mergeMessages(getCachedHistory(scope) ?? history, items)
 }
 
-export function toHistoryQueryOptions(scope: HistoryScope) {
-  return queryOptions({ queryKey: getHistoryKey(scope), queryFn: () => fetchHistory(scope) })
+export function defineHistoryQuery(
+  queryClient: QueryClient,
+  conversationId: string,
+): RecordQueryDefinition<MessageHistory> {
+  return {
+    key: ["messages", conversationId],
+    fetchRecord: async (scope) => ({
+      data: await fetchHistory({ ...scope, queryClient, conversationId }),
+    }),
+  }
 }
 
 /** Prepends the page before the cached history. */

@@ -14,7 +14,7 @@ export function formatPreview({ text, imageKey }: Message, senderLabel?: string)
 }
 
 export function getLengthError(text: string): string | undefined {
-  const excessCount = countCharacters(text.trim()) - maxLength
+  const excessCount = countCharacters(text) - maxLength
   if (excessCount <= 0) return undefined
   return `A message holds ${maxLength} characters. Remove ${formatCount(excessCount, "character")} to send it.`
 }

@@ -3,6 +3,7 @@ import { useEffect } from "react"
 import { createKeyFilter, refreshQueries } from "@/api/query-refresh"
 import type { ServerFrame } from "@/api/schema"
 import type { SocketClient } from "@/api/socket-client"
+import { useQueueResponse, useSocketSender } from "@/offline/use-queue"
 import { cacheMessage } from "./message-cache"
 
 /** The queries whose frames are lost while the socket is closed. */
@@ -21,6 +22,10 @@ function applyFrame(queryClient: QueryClient, { type, data }: ServerFrame): void
 /** Keeps conversations, the inbox and the unread badges current, and catches up after each connection. */
 export function useLiveMessages(socket: SocketClient): void {
   const queryClient = useQueryClient()
+  useSocketSender(socket.sendMessage)
+  useQueueResponse("createMessage", (_cache, data) =>
+    applyFrame(queryClient, { type: "message.new", data }),
+  )
   useEffect(() => socket.onFrame((frame) => applyFrame(queryClient, frame)), [socket, queryClient])
   useEffect(
     () =>

@@ -1,13 +1,13 @@
-import { useIsFocused } from "@react-navigation/native"
-import { useQuery, useQueryClient } from "@tanstack/react-query"
+import { useQueryClient } from "@tanstack/react-query"
 import { useEffect, useMemo, useState } from "react"
-import { type QueryState, useApiScope } from "@/api/queries"
-import { evictOlderMessages, loadOlderMessages, toHistoryQueryOptions } from "./message-cache"
+import { type QueryState, useApiScope, useRecordQuery } from "@/api/queries"
+import { useToaster } from "@/components/ui/toast"
+import { defineHistoryQuery, evictOlderMessages, loadOlderMessages } from "./message-cache"
 import type { MessageHistory } from "./message-history"
 
 export type HistoryState = QueryState<MessageHistory> & {
   hasOlderPage: boolean
-  olderPageStatus: "idle" | "loading" | "failed"
+  isLoadingOlderPage: boolean
   loadOlderPage: () => void
 }
 
@@ -18,23 +18,20 @@ export function useMessageHistory(conversationId: string): HistoryState {
     () => ({ ...apiScope, queryClient, conversationId }),
     [apiScope, queryClient, conversationId],
   )
-  const { data, error, dataUpdatedAt, refetch } = useQuery({
-    ...toHistoryQueryOptions(scope),
-    subscribed: useIsFocused(),
-  })
-  const [olderPageStatus, setOlderPageStatus] = useState<HistoryState["olderPageStatus"]>("idle")
-  const hasOlderPage = data !== undefined && data.firstSequence > 1
+  const query = useRecordQuery(defineHistoryQuery(queryClient, conversationId))
+  const [isLoadingOlderPage, setIsLoadingOlderPage] = useState(false)
+  const { showError } = useToaster()
+  const hasOlderPage = query.data !== undefined && query.data.firstSequence > 1
 
   useEffect(() => () => evictOlderMessages(scope), [scope])
 
   function loadOlderPage(): void {
-    if (!hasOlderPage || olderPageStatus === "loading") return
-    setOlderPageStatus("loading")
-    loadOlderMessages(scope).then(
-      () => setOlderPageStatus("idle"),
-      () => setOlderPageStatus("failed"),
-    )
+    if (!hasOlderPage || isLoadingOlderPage) return
+    setIsLoadingOlderPage(true)
+    loadOlderMessages(scope)
+      .catch(showError)
+      .finally(() => setIsLoadingOlderPage(false))
   }
 
-  return { data, error, dataUpdatedAt, refetch, hasOlderPage, olderPageStatus, loadOlderPage }
+  return { ...query, hasOlderPage, isLoadingOlderPage, loadOlderPage }
 }
