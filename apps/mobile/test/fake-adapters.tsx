@@ -2,6 +2,7 @@ import { TextInput } from "react-native"
 import type { Adapters } from "@/adapters/adapters"
 import type { TokenStorage } from "@/adapters/token-storage"
 import type { TokenPair } from "@/api/schema"
+import { createFakePushGateway } from "../dev/fake-push-gateway"
 import { createFakePhotoSource, createFakePhotoStorage } from "./fake-photos"
 
 export function createFakeTokenStorage(initialTokens: TokenPair | null = null): TokenStorage {
@@ -27,6 +28,7 @@ export function createFakeAdapters(): Adapters {
     photoSource: createFakePhotoSource(),
     photoStorage: createFakePhotoStorage(),
     clearDownloads: async () => undefined,
+    createPushGateway: createFakePushGateway,
     DateTimePicker: FakeDateTimePicker,
   }
 }

@@ -1,5 +1,6 @@
 import "./preview.css"
 import type { Adapters } from "@/adapters/adapters"
+import { createSocketPushGateway } from "@/adapters/socket-push-gateway"
 import { BrowserDateTimePicker } from "./browser-date-time-picker"
 import { browserPhotoSource } from "./browser-photo-source"
 import { browserPhotoStorage } from "./browser-photo-storage"
@@ -11,5 +12,6 @@ export const browserAdapters: Adapters = {
   photoStorage: browserPhotoStorage,
   // A page cannot clear the browser's HTTP cache or its downloads.
   clearDownloads: async () => undefined,
+  createPushGateway: createSocketPushGateway,
   DateTimePicker: BrowserDateTimePicker,
 }

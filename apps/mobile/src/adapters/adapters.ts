@@ -2,6 +2,7 @@ import type { ComponentType } from "react"
 import { createRequiredContext } from "@/lib/required-context"
 import type { DateTimePickerProps } from "./date-time-picker"
 import type { PhotoSource, PhotoStorage } from "./photos"
+import type { PushGatewayFactory } from "./push-gateway"
 import type { TokenStorage } from "./token-storage"
 
 /** The device capabilities that an entry point hands to the app. */
@@ -11,6 +12,7 @@ export type Adapters = {
   photoStorage: PhotoStorage
   /** Deletes cached images and downloaded documents. */
   clearDownloads: () => Promise<void>
+  createPushGateway: PushGatewayFactory
   DateTimePicker: ComponentType<DateTimePickerProps>
 }
 

@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from "react"
 import { useStore } from "zustand"
 import type { User } from "@/api/schema"
 import { CurrentCenterContext, CurrentUserContext, useSession } from "@/api/session-context"
+import { RealtimeProvider } from "@/features/messages/realtime-provider"
 import { useTicketCache } from "@/features/tickets/use-ticket-cache"
 import { OfflineProvider } from "@/offline/offline-provider"
 
@@ -36,7 +37,7 @@ export function SignedInProviders({
       <CurrentCenterContext value={center}>
         <OfflineProvider>
           <FeatureCaches />
-          {children}
+          <RealtimeProvider>{children}</RealtimeProvider>
         </OfflineProvider>
       </CurrentCenterContext>
     </CurrentUserContext>

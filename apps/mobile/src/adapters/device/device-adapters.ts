@@ -1,4 +1,5 @@
 import type { Adapters } from "../adapters"
+import { createSocketPushGateway } from "../socket-push-gateway"
 import { devicePhotoSource } from "./device-photo-source"
 import { devicePhotoStorage } from "./device-photo-storage"
 import { clearDownloads } from "./downloads"
@@ -10,5 +11,6 @@ export const deviceAdapters: Adapters = {
   photoSource: devicePhotoSource,
   photoStorage: devicePhotoStorage,
   clearDownloads,
+  createPushGateway: createSocketPushGateway,
   DateTimePicker: NativeDateTimePicker,
 }
