@@ -47,7 +47,7 @@ type ContractView struct {
 	AreaM2      float64 `gorm:"column:area_m2"`
 	Status      openapi.ContractStatus
 	DaysLeft    int
-	SortKey     int
+	SortKey     int32
 	// Documents is loaded only for a single contract that an administrator reads.
 	Documents []openapi.MediaFile `gorm:"-"`
 }

@@ -28,7 +28,7 @@ const viewStatement = `
 	WHERE contracts.center_id = ?`
 
 var contractKeyset = pagination.NewKeyset("sort_key", "id", pagination.Ascending,
-	func(view ContractView) (int, uuid.UUID) { return view.SortKey, view.ID })
+	func(view ContractView) (int32, uuid.UUID) { return view.SortKey, view.ID })
 
 // ContractFilter narrows a list of contracts; a nil field does not filter.
 type ContractFilter struct {
