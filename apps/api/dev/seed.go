@@ -26,6 +26,7 @@ var seedFunctions = []func(ctx context.Context, tx *gorm.DB, data *sampleData) e
 	seedEvents,
 	seedTickets,
 	seedMessages,
+	seedChecklists,
 	seedContracts,
 	seedInventory,
 	seedNotifications,

@@ -6,6 +6,7 @@ import (
 	"loggia/api/internal/accounts"
 	"loggia/api/internal/auth"
 	"loggia/api/internal/centers"
+	"loggia/api/internal/checklists"
 	"loggia/api/internal/contracts"
 	"loggia/api/internal/employees"
 	"loggia/api/internal/events"
@@ -31,6 +32,7 @@ type (
 	eventsHandler        = events.Handler
 	ticketsHandler       = tickets.Handler
 	homeHandler          = home.Handler
+	checklistsHandler    = checklists.Handler
 	contractsHandler     = contracts.Handler
 	inventoryHandler     = inventory.Handler
 	notificationsHandler = notifications.Handler
@@ -48,6 +50,7 @@ type apiHandler struct {
 	*eventsHandler
 	*ticketsHandler
 	*homeHandler
+	*checklistsHandler
 	*contractsHandler
 	*inventoryHandler
 	*notificationsHandler
@@ -69,11 +72,13 @@ func wireApplication(deps Dependencies) application {
 	authService := auth.NewService(deps.DB, deps.Clock, deps.Config.JWTSecret)
 	eventService := events.NewService(deps.DB, deps.Clock, notificationService)
 	ticketService := tickets.NewService(deps.DB, deps.Clock, deps.Jobs, notificationService)
+	checklistService := checklists.NewService(deps.DB, deps.Clock, notificationService)
 	contractService := contracts.NewService(deps.DB, deps.Clock, deps.Jobs, notificationService)
 	inventoryService := inventory.NewService(deps.DB, notificationService)
 	mediaHandler := media.NewHandler(media.NewService(deps.DB, deps.Bucket, media.ReadChecks{
 		tickets.TicketRecordType:     ticketService.CanReadTicket,
 		tickets.TaskRecordType:       ticketService.CanReadTask,
+		checklists.PointRecordType:   checklistService.CanReadPoint,
 		contracts.ContractRecordType: contractService.CanReadContractDocuments,
 		contracts.RetrofitRecordType: contractService.CanReadRetrofitFiles,
 		messaging.MediaRecordType:    messagingService.CanReadConversation}))
@@ -82,7 +87,7 @@ func wireApplication(deps Dependencies) application {
 		Outbox:            outbox,
 		PublicURL:         deps.Config.PublicURL,
 		StaffRecords:      employees.StaffRecords{},
-		DeactivationHooks: []accounts.DeactivationHook{ticketService.ReleaseUserWork, hub.CloseUserSockets},
+		DeactivationHooks: []accounts.DeactivationHook{ticketService.ReleaseUserWork, checklistService.ReleaseUserWork, hub.CloseUserSockets},
 	})
 	accountHandler := accounts.NewHandler(accountService)
 	partnerService := partners.NewService(deps.DB, accountService, partners.Hooks{
@@ -109,6 +114,7 @@ func wireApplication(deps Dependencies) application {
 			eventsHandler:        events.NewHandler(eventService),
 			ticketsHandler:       tickets.NewHandler(ticketService),
 			homeHandler:          home.NewHandler(homeService),
+			checklistsHandler:    checklists.NewHandler(checklistService),
 			contractsHandler:     contracts.NewHandler(contractService),
 			inventoryHandler:     inventory.NewHandler(inventoryService),
 			notificationsHandler: notifications.NewHandler(notificationService),
