@@ -15,7 +15,6 @@ import (
 	"loggia/api/internal/media"
 	"loggia/api/internal/messaging"
 	"loggia/api/internal/notifications"
-	"loggia/api/internal/openapi"
 	"loggia/api/internal/partners"
 	"loggia/api/internal/platform/mail"
 	"loggia/api/internal/platform/realtime"
@@ -41,7 +40,6 @@ type (
 
 // apiHandler implements the generated interface with the promoted methods of the feature handlers.
 type apiHandler struct {
-	unimplementedOperations
 	*authHandler
 	*accountsHandler
 	*centersHandler
@@ -55,11 +53,6 @@ type apiHandler struct {
 	*inventoryHandler
 	*notificationsHandler
 	*messagingHandler
-}
-
-// unimplementedOperations is one level deeper than the feature handlers, whose methods take precedence.
-type unimplementedOperations struct {
-	openapi.StrictServerInterface
 }
 
 // wireApplication constructs every service and handler.
@@ -81,7 +74,8 @@ func wireApplication(deps Dependencies) application {
 		checklists.PointRecordType:   checklistService.CanReadPoint,
 		contracts.ContractRecordType: contractService.CanReadContractDocuments,
 		contracts.RetrofitRecordType: contractService.CanReadRetrofitFiles,
-		messaging.MediaRecordType:    messagingService.CanReadConversation}))
+		messaging.MediaRecordType:    messagingService.CanReadConversation,
+	}))
 	accountService := accounts.NewService(deps.DB, deps.Clock, accounts.Dependencies{
 		Auth:              authService,
 		Outbox:            outbox,
