@@ -94,6 +94,7 @@ export function ZoomPager<Item>({
     })
 
   const pan = Gesture.Pan()
+    .withTestId("pager-pan")
     .averageTouches(true)
     .onChange(({ changeX, changeY, numberOfPointers }) => {
       const { scale, x, y } = zoom.get()
