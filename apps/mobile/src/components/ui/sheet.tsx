@@ -89,6 +89,8 @@ export function SheetSurface({
   return (
     <Portal name={portalName}>
       <View
+        // PortalHost renders an array. Without a key, a sheet opened from another inherits its closed state.
+        key={portalName}
         role="dialog"
         aria-label={title}
         aria-modal={isOpen}
