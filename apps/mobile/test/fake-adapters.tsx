@@ -3,6 +3,7 @@ import type { Adapters } from "@/adapters/adapters"
 import type { TokenStorage } from "@/adapters/token-storage"
 import type { TokenPair } from "@/api/schema"
 import { createFakePushGateway } from "../dev/fake-push-gateway"
+import { createFakeDocumentGateway } from "./fake-documents"
 import { createFakePhotoSource, createFakePhotoStorage } from "./fake-photos"
 
 export function createFakeTokenStorage(initialTokens: TokenPair | null = null): TokenStorage {
@@ -27,6 +28,7 @@ export function createFakeAdapters(): Adapters {
     tokenStorage: createFakeTokenStorage(),
     photoSource: createFakePhotoSource(),
     photoStorage: createFakePhotoStorage(),
+    documentGateway: createFakeDocumentGateway(),
     clearDownloads: async () => undefined,
     createPushGateway: createFakePushGateway,
     DateTimePicker: FakeDateTimePicker,

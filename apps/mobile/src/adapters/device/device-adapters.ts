@@ -1,5 +1,6 @@
 import type { Adapters } from "../adapters"
 import { createSocketPushGateway } from "../socket-push-gateway"
+import { deviceDocumentGateway } from "./device-document-gateway"
 import { devicePhotoSource } from "./device-photo-source"
 import { devicePhotoStorage } from "./device-photo-storage"
 import { clearDownloads } from "./downloads"
@@ -10,6 +11,7 @@ export const deviceAdapters: Adapters = {
   tokenStorage: secureTokenStorage,
   photoSource: devicePhotoSource,
   photoStorage: devicePhotoStorage,
+  documentGateway: deviceDocumentGateway,
   clearDownloads,
   createPushGateway: createSocketPushGateway,
   DateTimePicker: NativeDateTimePicker,
