@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from "react"
+import { usePagedQuery } from "@/api/queries"
+import { useCurrentUser } from "@/api/session-context"
+import { IconButton } from "@/components/ui/button"
+import type { EmptyStateProps } from "@/components/ui/empty-state"
+import { PagedList } from "@/components/ui/paged-list"
+import { Screen } from "@/components/ui/screen"
+import { SearchField, useSearch } from "@/components/ui/search-field"
+import { type TabOption, Tabs } from "@/components/ui/tabs"
+import type { ScreenProps } from "@/lib/routes"
+import { defineItemListQuery, type ItemFilter } from "./inventory-queries"
+import { ItemRow } from "./item-row"
+
+type InventoryTab = "all" | "low" | "archived"
+
+const EMPLOYEE_TABS: TabOption<InventoryTab>[] = [
+  { value: "all", label: "All" },
+  { value: "low", label: "Low stock" },
+]
+const ADMIN_TABS: TabOption<InventoryTab>[] = [
+  ...EMPLOYEE_TABS,
+  { value: "archived", label: "Archived" },
+]
+
+const FILTERS: Record<InventoryTab, ItemFilter> = {
+  all: {},
+  low: { lowStock: true },
+  archived: { archived: true },
+}
+
+const EMPTY_STATES: Record<InventoryTab, EmptyStateProps> = {
+  all: {
+    icon: "cube-outline",
+    title: "No items yet",
+    message: "The center’s supplies and spare parts appear here.",
+  },
+  low: {
+    icon: "checkmark",
+    tint: "success",
+    title: "Nothing is running low",
+    message: "Items appear here when they reach their minimum.",
+  },
+  archived: {
+    icon: "archive-outline",
+    tint: "muted",
+    title: "No archived items",
+    message: "Items you no longer stock keep their history here.",
+  },
+}
+
+export function InventoryScreen({ route, navigation }: ScreenProps<"Inventory">): ReactNode {
+  const isAdmin = useCurrentUser().role === "admin"
+  const [tab, setTab] = useState<InventoryTab>(route.params?.lowStock ? "low" : "all")
+  const search = useSearch()
+  const query = usePagedQuery(defineItemListQuery({ ...FILTERS[tab], q: search.term }))
+  const openForm = (): void => navigation.navigate("InventoryItemForm")
+  const action = isAdmin && tab === "all" ? { label: "New item", onPress: openForm } : undefined
+  return (
+    <Screen
+      title="Inventory"
+      actions={isAdmin && <IconButton icon="add" label="Add item" onPress={openForm} />}
+    >
+      <PagedList
+        query={query}
+        filters={
+          <>
+            <SearchField search={search} placeholder="Search name, SKU or location" />
+            <Tabs options={isAdmin ? ADMIN_TABS : EMPLOYEE_TABS} value={tab} onChange={setTab} />
+          </>
+        }
+        getKey={(item) => item.id}
+        renderItem={(item) => <ItemRow item={item} />}
+        activeFilter={search.activeFilter}
+        emptyState={{ ...EMPTY_STATES[tab], action }}
+      />
+    </Screen>
+  )
+}
