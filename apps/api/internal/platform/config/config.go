@@ -36,6 +36,10 @@ func Parse(environment map[string]string) (Config, error) {
 	if publicURL, err := url.Parse(config.PublicURL); err != nil || publicURL.Host == "" {
 		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an absolute URL", config.PublicURL)
 	}
+	// The file driver ignores the host, so file://var/media would store files in /media.
+	if mediaURL, err := url.Parse(config.MediaURL); err == nil && mediaURL.Scheme == "file" && (mediaURL.Host != "" || mediaURL.Path == "") {
+		return Config{}, fmt.Errorf("MEDIA_URL %q is not an absolute path such as file:///var/lib/loggia/media", config.MediaURL)
+	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	for index, proxy := range config.TrustedProxies {
 		config.TrustedProxies[index] = strings.TrimSpace(proxy)

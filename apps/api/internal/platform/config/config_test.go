@@ -66,3 +66,11 @@ func TestParse_SplitsTrustedProxies(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, []string{"192.0.2.0/24", "198.51.100.7"}, actual.TrustedProxies)
 }
+
+func TestParse_RefusesMediaDirectoryThatIsNotAbsolute(t *testing.T) {
+	for _, mediaURL := range []string{"file://var/lib/loggia", "file://media", "file:media"} {
+		_, err := parseWithVariable("MEDIA_URL", mediaURL)
+
+		assert.ErrorContains(t, err, "MEDIA_URL", mediaURL)
+	}
+}
