@@ -9,6 +9,7 @@ import (
 
 	"loggia/api/internal/openapi"
 	"loggia/api/internal/platform/access"
+	"loggia/api/internal/platform/apierror"
 	"loggia/api/internal/platform/pagination"
 )
 
@@ -23,10 +24,21 @@ func (s *Service) ListNotifications(ctx context.Context, principal access.Princi
 // MarkRead marks the given notifications of principal as read, or all in centerID when ids is nil.
 func (s *Service) MarkRead(ctx context.Context, principal access.Principal, centerID uuid.UUID, ids *[]uuid.UUID) error {
 	query := s.selectOwnNotifications(ctx, principal, centerID)
-	if ids != nil {
-		query = query.Where("id IN ?", *ids)
+	if ids == nil {
+		return markRead(query)
 	}
-	return markRead(query)
+	distinctIDs := map[uuid.UUID]bool{}
+	for _, id := range *ids {
+		distinctIDs[id] = true
+	}
+	var ownCount int64
+	if err := query.Where("id IN ?", *ids).Count(&ownCount).Error; err != nil {
+		return fmt.Errorf("count notifications of user %s: %w", principal.UserID, err)
+	}
+	if int(ownCount) != len(distinctIDs) {
+		return apierror.NotFound()
+	}
+	return markRead(s.selectOwnNotifications(ctx, principal, centerID).Where("id IN ?", *ids))
 }
 
 // MarkConversationRead marks the notifications of userIDs about conversationID as read.
