@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect } from "react"
 import { useStore } from "zustand"
 import type { User } from "@/api/schema"
 import { CurrentCenterContext, CurrentUserContext, useSession } from "@/api/session-context"
+import { useChecklistCache } from "@/features/checklists/use-checklist-cache"
 import { RealtimeProvider } from "@/features/messages/realtime-provider"
 import { useTicketCache } from "@/features/tickets/use-ticket-cache"
 import { OfflineProvider } from "@/offline/offline-provider"
@@ -21,6 +22,7 @@ function useUserReload(): void {
 /** Runs the features' hooks that keep the offline cache current. */
 function FeatureCaches(): ReactNode {
   useTicketCache()
+  useChecklistCache()
   return null
 }
 
