@@ -12,8 +12,8 @@ import { formatPreview, MANAGEMENT_TITLE } from "./message-text"
 
 /** While `pushEnabled`, shows a banner for a message from the other side unless its conversation is on screen. */
 export function useMessageBanners(socket: SocketClient): void {
-  const { role, pushEnabled } = useCurrentUser()
-  const { api } = useSession()
+  const { id: userId, role, pushEnabled } = useCurrentUser()
+  const { api, store } = useSession()
   const queryClient = useQueryClient()
   const { showToast } = useToaster()
   const openRecord = useOpenRecord()
@@ -30,7 +30,8 @@ export function useMessageBanners(socket: SocketClient): void {
 
   const showBanner = useEffectEvent(async (centerId: string, message: Message): Promise<void> => {
     const title = await fetchTitle(centerId, message)
-    if (isConversationVisible(queryClient, message.conversationId)) return
+    const hasSignedOut = store.getState().user?.id !== userId
+    if (hasSignedOut || isConversationVisible(queryClient, message.conversationId)) return
     showToast({
       icon: "chatbubble-outline",
       tint: "primary",

@@ -3,6 +3,8 @@ import { focusManager, useQueryClient } from "@tanstack/react-query"
 import { useEffect, useSyncExternalStore } from "react"
 import { useApiScope } from "@/api/queries"
 import { createKeyFilter, refreshQueries } from "@/api/query-refresh"
+import type { Conversation } from "@/api/schema"
+import { readData } from "@/api/transport"
 import { useIsOnline } from "@/offline/connectivity"
 import { markConversationRead } from "./conversation-queries"
 
@@ -23,7 +25,13 @@ export function useReadReceipt(conversationId: string, sequence: number | undefi
 
     async function sendReceipt(shownSequence: number): Promise<void> {
       try {
-        await markConversationRead(scope, conversationId, shownSequence)
+        const conversation = await readData(
+          markConversationRead(scope, conversationId, shownSequence),
+        )
+        // A partner's conversation is cached under two keys, and only one of them is on screen.
+        queryClient.setQueriesData<Conversation>(createKeyFilter("conversations"), (cachedData) =>
+          cachedData?.id === conversationId ? conversation : undefined,
+        )
         void refreshQueries(queryClient, createKeyFilter("conversations"))
         void refreshQueries(queryClient, createKeyFilter("home"))
       } catch {
