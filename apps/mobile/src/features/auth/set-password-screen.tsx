@@ -106,6 +106,7 @@ function SetPasswordForm({ code, details, onRefused }: SetPasswordFormProps): Re
         label={fieldLabel}
         kind="newPassword"
         hint={NEW_PASSWORD_HINT}
+        autoFocus
         onSubmit={form.submitForm}
       />
     </AuthFormScreen>

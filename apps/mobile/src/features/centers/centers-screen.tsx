@@ -2,7 +2,7 @@ import type { ReactNode } from "react"
 import { useCurrentCenter } from "@/api/session-context"
 import { IconButton } from "@/components/ui/button"
 import { RecordScreen } from "@/components/ui/record-screen"
-import { Row } from "@/components/ui/row"
+import { Chevron, Row } from "@/components/ui/row"
 import { Text } from "@/components/ui/text"
 import { IconTile } from "@/components/ui/tile"
 import { useCurrentUserQuery } from "@/features/profile/user-reload"
@@ -28,6 +28,7 @@ export function CentersScreen({ navigation: { navigate } }: ScreenProps<"Centers
               title={name}
               caption={formatTimeZone(timezone)}
               status={id === currentCenter.id ? { label: "Current", tone: "success" } : undefined}
+              trailing={<Chevron />}
               onPress={() => navigate("Center", { centerId: id })}
             />
           ))}

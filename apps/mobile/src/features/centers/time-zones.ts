@@ -32,7 +32,7 @@ export function describeTimeZone(name: string): string {
   return joinCaption(zone?.countryName, zone?.alternativeName)
 }
 
-/** Returns the canonical names whose cities, country or IANA names contain `searchTerm`, from west to east. */
+/** Returns the canonical names whose cities, country or IANA names contain `searchTerm`, by city. */
 export function searchTimeZones(searchTerm: string): string[] {
   return timeZones
     .filter(({ group, mainCities, countryName, alternativeName }) =>
@@ -48,4 +48,5 @@ export function searchTimeZones(searchTerm: string): string[] {
       ),
     )
     .map((zone) => zone.name)
+    .sort((first, second) => (formatTimeZoneCity(first) < formatTimeZoneCity(second) ? -1 : 1))
 }

@@ -7,6 +7,7 @@ import { ContactRows } from "@/components/ui/contact-rows"
 import { RecordScreen } from "@/components/ui/record-screen"
 import { Row } from "@/components/ui/row"
 import { RecordHeading } from "@/components/ui/section"
+import { Text } from "@/components/ui/text"
 import { IconTile } from "@/components/ui/tile"
 import type { ScreenProps } from "@/lib/routes"
 import { useDisclosure } from "@/lib/use-disclosure"
@@ -22,7 +23,6 @@ export function PartnerScreen({ route, navigation }: ScreenProps<"Partner">): Re
   const query = useRecordQuery(definePartnerQuery(partnerId))
   const moveInSheet = useDisclosure()
   const openInviteForm = (): void => navigation.navigate("PartnerUserForm", { partnerId })
-  const canChange = isAdmin && !query.data?.archived
 
   function renderNextStep(partner: Partner): ReactNode {
     if (!isAdmin) return null
@@ -50,6 +50,11 @@ export function PartnerScreen({ route, navigation }: ScreenProps<"Partner">): Re
             title={partner.companyName}
             statuses={[getPartnerStatus(partner)]}
           />
+          {isAdmin && partner.archived && (
+            <Text className="mb-2">
+              If this store comes back, restore it, move it in and reactivate its users.
+            </Text>
+          )}
           {partner.contactName !== "" && (
             <Row
               leading={<IconTile icon="person-outline" />}
@@ -58,9 +63,14 @@ export function PartnerScreen({ route, navigation }: ScreenProps<"Partner">): Re
             />
           )}
           <ContactRows phone={partner.contactPhone} email={partner.contactEmail} />
-          <PartnerUnits partner={partner} onMoveIn={canChange ? moveInSheet.open : undefined} />
+          {!partner.archived && (
+            <PartnerUnits partner={partner} onMoveIn={isAdmin ? moveInSheet.open : undefined} />
+          )}
           {partner.users && (
-            <PartnerUsers users={partner.users} onInvite={canChange ? openInviteForm : undefined} />
+            <PartnerUsers
+              users={partner.users}
+              onInvite={partner.archived ? undefined : openInviteForm}
+            />
           )}
           <MoveInSheet partner={partner} disclosure={moveInSheet} />
         </>
