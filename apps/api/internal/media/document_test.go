@@ -112,3 +112,12 @@ func TestDownloadMedia_HasNoThumbnailOfDocument(t *testing.T) {
 
 	uploader.Get("/media/" + uploader.UploadDocument("lease.pdf").String() + "?size=thumbnail").RequireStatus(http.StatusNotFound)
 }
+
+func TestUploadMedia_DecodesPercentEncodedFileName(t *testing.T) {
+	t.Parallel()
+	uploader := createUploader(t)
+
+	for sentName, expectedName := range map[string]string{"P%C3%B3liza%202.pdf": "Póliza 2.pdf", "Rent +5%.pdf": "Rent +5%.pdf"} {
+		assert.Equal(t, expectedName, uploadFile(uploader, "/media?kind=document", sentName, []byte(testutil.SamplePDF)).Name)
+	}
+}

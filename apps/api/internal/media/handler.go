@@ -6,6 +6,7 @@ import (
 	"io/fs"
 	"mime"
 	"net/http"
+	"net/url"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -64,7 +65,15 @@ func (h *Handler) receiveFile(request *http.Request, kind Kind) (File, error) {
 	defer data.Close()
 
 	ctx := request.Context()
-	return h.service.CreateFile(ctx, access.GetPrincipal(ctx).UserID, Upload{Kind: kind, Name: header.Filename, Data: data, Size: header.Size})
+	return h.service.CreateFile(ctx, access.GetPrincipal(ctx).UserID, Upload{Kind: kind, Name: decodeFileName(header.Filename), Data: data, Size: header.Size})
+}
+
+// decodeFileName reverses the percent-encoding that RFC 7578 allows and Expo's fetch applies.
+func decodeFileName(name string) string {
+	if decoded, err := url.PathUnescape(name); err == nil {
+		return decoded
+	}
+	return name
 }
 
 func translateFormError(err error, kind Kind) error {
