@@ -1,0 +1,51 @@
+import { cancelTask, searchTickets } from "@test/ticket-fixtures"
+import { captureScreen } from "../support/capture-screen"
+import { test } from "../support/fixtures"
+import { addPhotos } from "../support/photos"
+
+test("tasks for an employee", async ({ server, openApp }) => {
+  const app = await openApp("employee1")
+  await app.selectTab("Tasks")
+  await captureScreen(app, "tasks-employee-list")
+  await app.pressRow("Replace the lamp at dock 2")
+  await captureScreen(app, "tasks-employee-pending")
+  await app.pressButton("Back")
+  await app.pressRow("Repair the air conditioner")
+  await app.pressButton("Mark done")
+  await captureScreen(app, "tasks-employee-completion")
+  await app.pressButton("Not yet")
+  await app.pressButton("Add note or photos")
+  await app.fillField("Note", "Fitted the spare bearing. The fan is quiet again.")
+  await addPhotos(app, 2)
+  await captureScreen(app, "tasks-employee-update")
+
+  await app.setServerReachable(false)
+  await app.pressButton("Save")
+  await app.expectText("Waiting to sync")
+  const admin = await server.createClient("admin")
+  const [{ taskId }] = await searchTickets(admin, "Air conditioning is noisy")
+  await cancelTask(admin, taskId)
+  await app.setServerReachable(true)
+  await app.expectText("Your update was not sent")
+  await app.getText("Operational").scrollIntoViewIfNeeded()
+  await captureScreen(app, "tasks-employee-refused")
+})
+
+test("tasks for an administrator", async ({ openApp }) => {
+  const app = await openApp("admin")
+  await app.selectTab("Tasks")
+  await captureScreen(app, "tasks-admin-list")
+  await app.selectTab("Unassigned")
+  await app.pressRow("Set up power for the night market")
+  await captureScreen(app, "tasks-admin-unassigned")
+  await app.pressButton("Back")
+  await app.selectTab("Done")
+  await app.pressRow("Fix the spotlight in A-12")
+  await captureScreen(app, "tasks-admin-done")
+  await app.pressButton("Back")
+  await app.selectChoice("Mine")
+  await captureScreen(app, "tasks-admin-empty")
+  await app.pressButton("New task")
+  await app.pressButton("Create task")
+  await captureScreen(app, "tasks-admin-form-errors")
+})
