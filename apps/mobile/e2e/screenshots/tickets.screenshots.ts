@@ -84,6 +84,6 @@ test("a partner's queued and refused ticket", async ({ server, openApp }) => {
   })
   await app.setServerReachable(true)
   await app.pressRow("Stain above the window")
-  await app.expectText("Retry")
+  await app.expectText("You can no longer open tickets for this unit")
   await captureScreen(app, "tickets-partner-refused")
 })

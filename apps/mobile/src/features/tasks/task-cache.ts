@@ -9,17 +9,17 @@ import {
   TASK_LIST_KEY,
 } from "./task-queries"
 
-const OWN_TASK_PAGE_COUNT = 5
+const PREFETCHED_PAGE_COUNT = 3
 
-/** Caches the user's open tasks, each for its detail screen too, and the first page of the center's. */
-export async function prefetchTasks(prefetcher: Prefetcher): Promise<void> {
-  const [ownTasks] = await Promise.all([
-    prefetcher.prefetchList(defineTaskListQuery("open", true), OWN_TASK_PAGE_COUNT),
-    prefetcher.prefetchList(defineTaskListQuery("open", false)),
-    prefetcher.prefetchRecord(defineTaskCountsQuery(true)),
-    prefetcher.prefetchRecord(defineTaskCountsQuery(false)),
-  ])
-  for (const task of ownTasks) prefetcher.setRecord(defineTaskQuery(task.id), task)
+/** Caches the user's or the center's open tasks, each for its detail screen too. */
+export async function prefetchTasks(prefetcher: Prefetcher, isMine: boolean): Promise<void> {
+  const tasks = await prefetcher.prefetchList(
+    defineTaskListQuery("open", isMine),
+    PREFETCHED_PAGE_COUNT,
+  )
+  // An await before this line would let the list overwrite the response of a queued update.
+  for (const task of tasks) prefetcher.setRecord(defineTaskQuery(task.id), task)
+  await prefetcher.prefetchRecord(defineTaskCountsQuery(isMine))
 }
 
 export function cacheUpdatedTask(cache: CenterCache, updatedTask: Task): void {

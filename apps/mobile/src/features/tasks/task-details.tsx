@@ -15,7 +15,7 @@ import { formatDate, formatDateTime, isSameYear, toCenterDate } from "@/lib/date
 import { joinCaption } from "@/lib/text"
 import { useNow } from "@/lib/use-now"
 import { toStoredPhotos } from "@/offline/photo"
-import { formatDueDate, isTaskOverdue, TASK_STATUSES, TASK_TYPES } from "./task-status"
+import { formatDueDate, isTaskOpen, isTaskOverdue, TASK_STATUSES, TASK_TYPES } from "./task-status"
 import type { TaskUpdateEntry, TaskView } from "./task-view"
 import { PROGRESS_LABELS } from "./use-task-update"
 
@@ -49,7 +49,7 @@ function BlockedUpdate({ entry }: { entry: TaskUpdateEntry }): ReactNode {
   const { timezone } = useCurrentCenter()
   const { status, notes } = entry.payload
   return (
-    <View className="mb-3 border-b border-border">
+    <View className="mb-3 border-y border-border pt-3">
       <Text variant="bodyStrong">Your update was not sent</Text>
       <Text variant="caption" tone="muted">
         {joinCaption(status && PROGRESS_LABELS[status], formatDateTime(entry.createdAt, timezone))}
@@ -86,7 +86,7 @@ function TaskFacts({ task }: { task: TaskView }): ReactNode {
             <IconTile icon="calendar-outline" />
           )
         }
-        title={formatDueDate(task, today)}
+        title={isTaskOpen(task) ? formatDueDate(task, today) : "Due date"}
         caption={formatDate(dueDate, isSameYear(dueDate, today) ? "long" : "full")}
       />
       {ticket?.unitCode && (

@@ -1,7 +1,7 @@
 import { addPhotos } from "@test/photo-actions"
 import { createClient, renderApp, setServerReachable } from "@test/render-app"
 import { cancelTask, createTask, createTicket, getTask, getTicket } from "@test/ticket-fixtures"
-import { expectText, fillField, pressButton, selectChoice } from "@test/user-actions"
+import { expectText, fillField, pressButton, selectChoice, selectTab } from "@test/user-actions"
 import { screen, waitForElementToBeRemoved } from "@testing-library/react-native"
 
 /** Opens a task of employee1 that was converted from a partner's ticket. */
@@ -94,4 +94,16 @@ test("cancelling a task returns its ticket to triage", async () => {
 
   await expectText("Cancelled")
   expect((await getTicket(admin, task.ticketId)).status).toBe("new")
+})
+
+test("a filter that was never opened lists its tasks offline", async () => {
+  await renderApp("employee1", "/tasks")
+  await expectText("Read the water meters")
+  setServerReachable(false)
+
+  await selectTab(/^Overdue/)
+
+  await expectText(/^Offline/)
+  await expectText("Replace the tile outside B-2")
+  expect(screen.queryByText("Read the water meters")).toBeNull()
 })

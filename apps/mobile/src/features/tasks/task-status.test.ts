@@ -7,7 +7,7 @@ test.each<[TaskStatus, string, string]>([
   ["pending", "2027-03-08", "2 days overdue"],
   ["pending", "2027-03-10", "Due today"],
   ["pending", "2027-03-11", "Due tomorrow"],
-  ["pending", "2027-03-20", "Due 20 Mar"],
+  ["pending", "2027-03-20", "Due in 10 days"],
   ["done", "2027-03-08", "Due 8 Mar"],
 ])("a %s task due %s reads %s", (status, dueDate, expected) => {
   expect(formatDueDate({ status, dueDate }, TODAY)).toBe(expected)

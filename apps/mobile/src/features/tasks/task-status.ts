@@ -27,10 +27,11 @@ export function isTaskOverdue(task: TaskState, today: string): boolean {
   return isTaskOpen(task) && task.dueDate < today
 }
 
-/** Formats as "2 days overdue", "Due today", "Due tomorrow" or "Due 10 Mar". */
+/** Formats as "2 days overdue", "Due today", "Due in 5 days" or, for a finished task, "Due 10 Mar". */
 export function formatDueDate(task: TaskState, today: string): string {
   const dayOffset = countDaysBetween(today, task.dueDate)
   if (isTaskOverdue(task, today)) return `${formatCount(-dayOffset, "day")} overdue`
+  if (isTaskOpen(task) && dayOffset > 1) return `Due in ${dayOffset} days`
   const date = formatRelativeDate(task.dueDate, today)
   return `Due ${Math.abs(dayOffset) <= 1 ? date.toLowerCase() : date}`
 }

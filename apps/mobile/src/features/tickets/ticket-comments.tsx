@@ -74,7 +74,7 @@ export function TicketComments({ ticket }: { ticket: TicketView }): ReactNode {
         </CommentRow>
       ))}
       {comments?.length === 0 && entries.length === 0 && (
-        <Text tone="muted">No comments yet. Ask a question or add a detail.</Text>
+        <Text tone="muted">Ask a question or add a detail.</Text>
       )}
     </Section>
   )

@@ -28,7 +28,7 @@ export function TicketRow({ ticket, isTriage = false }: TicketRowProps): ReactNo
   const { navigate } = useNavigation()
   const { timezone } = useCurrentCenter()
   const commentEntries = useQueueEntries("createTicketComment", ticket.id)
-  const hasAge = isTriage || ticket.entry !== undefined
+  const hasAge = isTriage || (ticket.entry !== undefined && ticket.unitCode === null)
   const storedStatus = isTriage ? PRIORITIES[ticket.priority] : getTicketStatus(ticket)
   return (
     <Row

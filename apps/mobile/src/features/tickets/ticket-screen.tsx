@@ -60,7 +60,10 @@ export function TicketScreen({ route, navigation }: ScreenProps<"Ticket">): Reac
       {(ticket) => (
         <>
           <TicketReport ticket={ticket} />
-          {role !== "partner" && ticket.taskId && <LinkedTask taskId={ticket.taskId} />}
+          {role !== "partner" && ticket.taskId && (
+            // The key refetches the task when the ticket follows a change of it.
+            <LinkedTask key={ticket.updatedAt} taskId={ticket.taskId} />
+          )}
           <Section title="Timeline">
             {ticket.timeline ? (
               <TicketTimeline ticket={ticket} />

@@ -11,6 +11,7 @@ import { Tabs } from "@/components/ui/tabs"
 import { Text } from "@/components/ui/text"
 import type { TicketListParams } from "@/lib/routes"
 import { joinCaption } from "@/lib/text"
+import { useListParams } from "@/lib/use-list-params"
 import { type FilterSelection, TicketFilterButton } from "./ticket-filter-button"
 import { CATEGORIES } from "./ticket-labels"
 import {
@@ -23,7 +24,6 @@ import { TicketRow } from "./ticket-row"
 import { EMPTY_TITLES, getTicketTabs, type TicketTab } from "./ticket-tabs"
 import { matchesTicketFilter, prependQueuedTickets, type TicketView } from "./ticket-view"
 import { useFilteredList } from "./use-filtered-list"
-import { useListParams } from "./use-list-params"
 import { useQueuedTickets } from "./use-ticket"
 
 export function TicketsScreen(): ReactNode {
@@ -32,6 +32,7 @@ export function TicketsScreen(): ReactNode {
   return <TicketList key={revision} params={params} />
 }
 
+/** Queries a list and its status counts, both including queued tickets. */
 function useTicketList(filter: TicketFilter): {
   query: PagedQueryState<TicketView>
   counts: TicketCounts | undefined
@@ -40,13 +41,21 @@ function useTicketList(filter: TicketFilter): {
   const { status: _status, ...countFilter } = filter
   const listQuery = useFilteredList(defineTicketListQuery(filter), openTicketsQuery, matchesFilter)
   const countsQuery = useRecordQuery(defineTicketCountsQuery(countFilter))
-  const queuedTickets = useQueuedTickets().filter(matchesFilter)
+  const countedTickets = useQueuedTickets().filter((ticket) =>
+    matchesTicketFilter(ticket, countFilter),
+  )
+  const queuedTickets = countedTickets.filter(matchesFilter)
   const data =
     queuedTickets.length > 0
       ? prependQueuedTickets(queuedTickets, listQuery.data ?? [])
       : listQuery.data
   const refetch = (): Promise<unknown> => Promise.all([listQuery.refetch(), countsQuery.refetch()])
-  return { query: { ...listQuery, data, refetch }, counts: countsQuery.data }
+  const counts = countsQuery.data && {
+    ...countsQuery.data,
+    open: countsQuery.data.open + countedTickets.length,
+    new: countsQuery.data.new + countedTickets.length,
+  }
+  return { query: { ...listQuery, data, refetch }, counts }
 }
 
 function TicketList({ params }: { params: TicketListParams }): ReactNode {
@@ -67,7 +76,9 @@ function TicketList({ params }: { params: TicketListParams }): ReactNode {
   })
   const tabs = getTicketTabs(counts).filter(({ value }) => isSearching || value !== "all")
   const selectionLabel = joinCaption(category && CATEGORIES[category].label, premises?.label)
-  const description = joinCaption(search.activeFilter?.description, selectionLabel)
+  const description = [search.activeFilter?.description, selectionLabel]
+    .filter(Boolean)
+    .join(" in ")
 
   function toggleSearch(): void {
     search.setTerm(undefined)

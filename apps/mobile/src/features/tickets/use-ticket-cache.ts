@@ -49,10 +49,12 @@ function cacheCreatedTicket(cache: CenterCache, ticket: Ticket): void {
 /** Prefetches premises, open tickets and open tasks for offline use, and caches the responses of their queued writes. */
 export function useTicketCache(): void {
   const user = useCurrentUser()
+  const isStaff = user.role !== "partner"
   usePrefetch((prefetcher) =>
     Promise.all([
       prefetchTickets(prefetcher, user),
-      user.role !== "partner" && prefetchTasks(prefetcher),
+      isStaff && prefetchTasks(prefetcher, true),
+      isStaff && prefetchTasks(prefetcher, false),
     ]),
   )
   useQueueResponse("createTicket", cacheCreatedTicket)
