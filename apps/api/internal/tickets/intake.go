@@ -3,7 +3,9 @@ package tickets
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
+	"net/http"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -94,6 +96,9 @@ func (s *Service) buildNewTicket(principal access.Principal, ticketID uuid.UUID,
 	}
 }
 
+// errPremisesUnavailable names the cause, because a queued ticket can arrive after a change of occupant.
+var errPremisesUnavailable = apierror.New(http.StatusNotFound, "not_found", "You can no longer open tickets for this unit")
+
 // loadPremises fills in the names of a new ticket. An external ticket's partner must occupy the premises.
 func loadPremises(tx *gorm.DB, ticket *Ticket) error {
 	if ticket.PremisesID == nil {
@@ -106,7 +111,11 @@ func loadPremises(tx *gorm.DB, ticket *Ticket) error {
 		query = query.Where("partner_id = ?", ticket.PartnerID)
 	}
 	var names struct{ UnitCode, Floor, PartnerName *string }
-	if err := query.Take(&names).Error; err != nil {
+	err := query.Take(&names).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return errPremisesUnavailable
+	}
+	if err != nil {
 		return fmt.Errorf("get premises %s: %w", ticket.PremisesID, err)
 	}
 	ticket.UnitCode, ticket.Floor, ticket.PartnerName = names.UnitCode, names.Floor, names.PartnerName
