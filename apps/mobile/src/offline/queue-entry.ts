@@ -45,7 +45,7 @@ type QueueOperations = {
   createMessage: { payload: { text: string }; response: Message }
 }
 
-export type QueuePayload<Kind extends QueueKind> = QueueOperations[Kind]["payload"]
+type QueuePayload<Kind extends QueueKind> = QueueOperations[Kind]["payload"]
 export type QueueResponse<Kind extends QueueKind = QueueKind> = QueueOperations[Kind]["response"]
 
 /** A write as a feature describes it. */

@@ -8,6 +8,7 @@ import { fireEvent, render, screen, waitFor } from "@testing-library/react-nativ
 import { useState } from "react"
 import { State } from "react-native-gesture-handler"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
+import { getAnimatedStyle } from "react-native-reanimated"
 import { type Adapters, AdaptersContext } from "@/adapters/adapters"
 import { createSession } from "@/api/session"
 import { SessionContext } from "@/api/session-context"
@@ -182,4 +183,19 @@ test("the viewer opens on the tapped photo and a swipe shows the next one", asyn
   ])
 
   await expectText("3 of 3")
+})
+
+test("a pinch zooms the photo to at most five times its size", async () => {
+  renderPicker(["a"])
+  await pressButton("Photo 1 of 1")
+  const page = await screen.findByTestId("zoom-page")
+
+  fireGestureHandler(getByGestureTestId("pager-pinch"), [
+    { scale: 1 },
+    { scale: 1 },
+    { scale: 2 },
+    { scale: 9 },
+  ])
+
+  await waitFor(() => expect(getAnimatedStyle(page).transform).toContainEqual({ scale: 5 }))
 })

@@ -31,7 +31,9 @@ function ZoomPage({ zoom, isCurrent, width, children }: ZoomPageProps): ReactNod
   })
   return (
     <View aria-hidden={!isCurrent} className="overflow-hidden" style={{ width }}>
-      <Animated.View style={[{ flex: 1 }, zoomStyle]}>{children}</Animated.View>
+      <Animated.View testID="zoom-page" style={[{ flex: 1 }, zoomStyle]}>
+        {children}
+      </Animated.View>
     </View>
   )
 }
@@ -80,9 +82,11 @@ export function ZoomPager<Item>({
     })
   }
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    zoom.set(getZoomAround(clamp(zoom.get().scale * scaleChange, 1, MAX_SCALE), focalX, focalY))
-  })
+  const pinch = Gesture.Pinch()
+    .withTestId("pager-pinch")
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      zoom.set(getZoomAround(clamp(zoom.get().scale * scaleChange, 1, MAX_SCALE), focalX, focalY))
+    })
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
