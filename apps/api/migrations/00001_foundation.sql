@@ -69,6 +69,7 @@ CREATE TABLE users (
 );
 CREATE UNIQUE INDEX users_email_key ON users (lower(email));
 CREATE INDEX users_partner_id_idx ON users (partner_id);
+CREATE INDEX users_admin_idx ON users (id) WHERE role = 'admin';
 
 CREATE TABLE center_memberships (
     user_id   uuid NOT NULL REFERENCES users,

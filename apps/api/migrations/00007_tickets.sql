@@ -1,4 +1,6 @@
 -- +goose Up
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+
 CREATE TABLE ticket_sequences (
     center_id   uuid PRIMARY KEY REFERENCES centers,
     last_number integer NOT NULL
@@ -35,8 +37,12 @@ CREATE INDEX tickets_unfinished_idx ON tickets (center_id, number)
     WHERE status IN ('new', 'assigned', 'in_progress', 'resolved');
 CREATE INDEX tickets_partner_unfinished_idx ON tickets (partner_id, number)
     WHERE status IN ('new', 'assigned', 'in_progress', 'resolved');
+CREATE INDEX tickets_internal_unfinished_idx ON tickets (created_by, center_id, number)
+    WHERE partner_id IS NULL AND status IN ('new', 'assigned', 'in_progress', 'resolved');
+-- Auto-close locks in the order of ids, for which the planner would otherwise scan the primary key.
+CREATE INDEX tickets_resolved_idx ON tickets (id, resolved_at) WHERE status = 'resolved';
 -- Every search reads the whole pending list, so it is kept far below the default of 4096 kB.
-CREATE INDEX tickets_search_title_idx ON tickets USING gin (search_title gin_trgm_ops)
+CREATE INDEX tickets_search_title_idx ON tickets USING gin (center_id, search_title gin_trgm_ops)
     WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE tasks (
@@ -92,6 +98,8 @@ CREATE INDEX ticket_comments_ticket_id_idx ON ticket_comments (ticket_id, sequen
 -- One row for each combination of the list filters, written only by update_ticket_counts.
 CREATE TABLE ticket_counts (
     center_id   uuid NOT NULL,
+    -- A total covers every partner and premises of its center and category.
+    is_total    boolean NOT NULL,
     partner_id  uuid,
     premises_id uuid,
     category    text NOT NULL,
@@ -101,8 +109,9 @@ CREATE TABLE ticket_counts (
     resolved    integer NOT NULL,
     closed      integer NOT NULL,
     rejected    integer NOT NULL,
-    CONSTRAINT ticket_counts_key UNIQUE NULLS NOT DISTINCT (center_id, partner_id, premises_id, category)
+    CONSTRAINT ticket_counts_key UNIQUE NULLS NOT DISTINCT (center_id, is_total, partner_id, premises_id, category)
 );
+CREATE INDEX ticket_counts_premises_id_idx ON ticket_counts (premises_id);
 
 -- +goose StatementBegin
 CREATE FUNCTION update_ticket_counts() RETURNS trigger LANGUAGE plpgsql
@@ -119,7 +128,7 @@ BEGIN
     END IF;
 
     INSERT INTO ticket_counts AS counts
-    SELECT center_id, partner_id, premises_id, category,
+    SELECT center_id, grouping(partner_id) = 1 AS is_total, partner_id, premises_id, category,
         sum(delta * (status = 'new')::integer),
         sum(delta * (status = 'assigned')::integer),
         sum(delta * (status = 'in_progress')::integer),
@@ -127,9 +136,9 @@ BEGIN
         sum(delta * (status = 'closed')::integer),
         sum(delta * (status = 'rejected')::integer)
     FROM (SELECT *, 1 AS delta FROM unnest(added) UNION ALL SELECT *, -1 FROM unnest(removed)) AS changes
-    GROUP BY center_id, partner_id, premises_id, category
+    GROUP BY center_id, category, ROLLUP ((partner_id, premises_id))
     -- A fixed order keeps two statements that change several rows from deadlocking.
-    ORDER BY center_id, partner_id, premises_id, category
+    ORDER BY center_id, is_total, partner_id, premises_id, category
     ON CONFLICT ON CONSTRAINT ticket_counts_key DO UPDATE SET
         new = counts.new + excluded.new,
         assigned = counts.assigned + excluded.assigned,

@@ -15,6 +15,7 @@ CREATE TABLE inventory_items (
 );
 CREATE UNIQUE INDEX inventory_items_sku_key ON inventory_items (center_id, lower(sku));
 CREATE INDEX inventory_items_name_idx ON inventory_items (center_id, name, id);
+CREATE INDEX inventory_items_low_stock_idx ON inventory_items (center_id, name, id) WHERE low_stock AND NOT archived;
 
 CREATE TABLE stock_movements (
     id         uuid PRIMARY KEY,

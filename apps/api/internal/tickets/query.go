@@ -3,6 +3,7 @@ package tickets
 import (
 	"context"
 	"fmt"
+	"regexp"
 	"strconv"
 	"strings"
 
@@ -62,7 +63,8 @@ func (s *Service) CountTickets(ctx context.Context, principal access.Principal, 
 		return TicketCounts{}, err
 	}
 	if filter.Search == nil {
-		query = query.Table("ticket_counts").Select(`sum(new) AS new, sum(assigned) AS assigned,
+		isTotal := !principal.IsPartner() && filter.PremisesID == nil
+		query = query.Table("ticket_counts").Where("is_total = ?", isTotal).Select(`sum(new) AS new, sum(assigned) AS assigned,
 			sum(in_progress) AS in_progress, sum(resolved) AS resolved, sum(closed) AS closed, sum(rejected) AS rejected`)
 	} else {
 		query = query.Table("tickets").Select(`
@@ -172,9 +174,19 @@ func buildSearchCondition(db *gorm.DB, centerID uuid.UUID, term string) (*gorm.D
 	if err != nil {
 		return nil, fmt.Errorf("search premises of center %s: %w", centerID, err)
 	}
-	condition := db.Where("search_title LIKE build_search_pattern(?)", term).Or("premises_id IN ?", premisesIDs)
+	condition := db.Where(buildTitleCondition(term)).Or("premises_id IN ?", premisesIDs)
 	if number, err := strconv.ParseInt(strings.TrimLeft(term, "# "), 10, 32); err == nil {
 		condition = condition.Or("number = ?", number)
 	}
 	return condition, nil
+}
+
+var trigramPattern = regexp.MustCompile(`[\pL\pN]{3}`)
+
+// buildTitleCondition avoids LIKE for a term without a trigram, for which the planner can scan the whole trigram index.
+func buildTitleCondition(term string) clause.Expr {
+	if trigramPattern.MatchString(term) {
+		return gorm.Expr("search_title LIKE build_search_pattern(?)", term)
+	}
+	return gorm.Expr("strpos(search_title, normalize_search_text(?)) > 0", term)
 }

@@ -54,7 +54,7 @@ func TestListTickets_SearchesNumberTitleAndUnit(t *testing.T) {
 
 	for term, expectedNumbers := range map[string][]int{
 		"2": {2}, "#2": {2}, " # 2 ": {2}, "#": {}, "99999999999999999999": {},
-		"bano": {1}, "baño": {1}, "CAFÉ": {2},
+		"bano": {1}, "baño": {1}, "CAFÉ": {2}, "ÑO": {1},
 		"b-78": {3}, "B78": {3}, "b 78": {3},
 		"%": {2}, "_": {}, `\`: {}, "it's": {},
 	} {

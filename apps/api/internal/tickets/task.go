@@ -44,6 +44,9 @@ type TaskPatch struct {
 func (s *Service) CreateTask(ctx context.Context, principal access.Principal, input TaskInput, idempotencyKey *uuid.UUID) (TaskView, error) {
 	var view TaskView
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := database.EnablePlanCache(tx); err != nil {
+			return err
+		}
 		taskID, isReplay, err := idempotency.ClaimKey(tx, idempotency.Request{
 			UserID: principal.UserID, Key: idempotencyKey, Operation: "createTask", Fields: input, RecordID: uuid.New(),
 		})
