@@ -11,7 +11,7 @@ async function startRun(points?: string[]) {
   await renderApp("employee1", `/checklists/${id}`)
   await pressButton("Run checklist")
   await expectText(/^Point 1 of/)
-  return { getStoredPoints: async () => (await getChecklist(admin, id)).points }
+  return { admin, id, getStoredPoints: async () => (await getChecklist(admin, id)).points }
 }
 
 test("Finish jumps to the first pending point", async () => {
@@ -80,4 +80,35 @@ test("an employee cannot run a colleague's checklist", async () => {
 
   await expectText("Diego Barrera")
   expect(screen.queryByText("Continue checklist")).toBeNull()
+})
+
+test("Finish explains a result that the server refused", async () => {
+  const { admin, id } = await startRun(["Door"])
+  await admin.api.PATCH("/centers/{centerId}/checklists/{checklistId}", {
+    params: { path: { ...admin.path, checklistId: id } },
+    body: { version: 1, points: [{ label: "Keys" }] },
+  })
+  await selectChoice("Passed")
+  await screen.findByRole("heading", { name: "Keys" })
+  await selectChoice("Passed")
+
+  await pressButton("Finish")
+
+  await expectText("Retry or discard it in Sync before you finish.")
+})
+
+test("a checklist that was never opened runs offline from its first pending point", async () => {
+  await renderApp("employee1")
+  await waitFor(async () =>
+    expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(
+      "Sprinkler heads are clear",
+    ),
+  )
+  setServerReachable(false)
+  restartApp("/checklists")
+
+  await pressButton("3 of 8 checked")
+  await pressButton("Continue checklist")
+
+  await expectText("Point 4 of 8")
 })

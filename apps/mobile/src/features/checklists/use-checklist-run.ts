@@ -1,8 +1,10 @@
-import { useFocusEffect } from "@react-navigation/native"
+import { useFocusEffect, useNavigation } from "@react-navigation/native"
 import { useCallback, useState } from "react"
 import type { FormSubmission } from "@/components/form/use-app-form"
 import { useToaster } from "@/components/ui/toast"
 import { type Disclosure, useDisclosure } from "@/lib/use-disclosure"
+import { hasFailed } from "@/offline/queue-entry"
+import { useQueueEntries } from "@/offline/use-queue"
 import { findBlockingPoint, findResumePoint } from "./checklist-rules"
 import type { ChecklistView, PointView } from "./checklist-view"
 import { useChecklistWriter } from "./use-checklist-writer"
@@ -29,7 +31,9 @@ export type ChecklistRun = {
 export function useChecklistRun(checklist: ChecklistView): ChecklistRun {
   const writer = useChecklistWriter(checklist)
   const confirmation = useDisclosure()
-  const { showConfirmation } = useToaster()
+  const { navigate } = useNavigation()
+  const { showConfirmation, showToast } = useToaster()
+  const hasRefusedResult = useQueueEntries("setPointResult", checklist.id).some(hasFailed)
   // A change shows from here at once, before the queue has stored it.
   const [editedPoints, setEditedPoints] = useState<Record<string, PointView>>({})
   const [pointId, setPointId] = useState(() => findResumePoint(checklist.points)?.id)
@@ -51,12 +55,20 @@ export function useChecklistRun(checklist: ChecklistView): ChecklistRun {
 
   function requestFinish(): void {
     const blockingPoint = findBlockingPoint(points)
-    if (!blockingPoint) {
+    if (blockingPoint) {
+      setPointId(blockingPoint.id)
+      setRefusal({ count: refusal.count + 1, pointId: blockingPoint.id })
+    } else if (hasRefusedResult) {
+      showToast({
+        icon: "alert",
+        tint: "danger",
+        title: "A result was not sent",
+        message: "Retry or discard it in Sync before you finish.",
+        onPress: () => navigate("Sync"),
+      })
+    } else {
       confirmation.open()
-      return
     }
-    setPointId(blockingPoint.id)
-    setRefusal({ count: refusal.count + 1, pointId: blockingPoint.id })
   }
 
   async function finishChecklist(): Promise<void> {
