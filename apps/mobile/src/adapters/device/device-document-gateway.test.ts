@@ -26,12 +26,10 @@ async function openLease() {
 async function pickDocument(name: string) {
   const pickerCopy = new File(Paths.cache, "generated-name.pdf")
   await pickerCopy.write("%PDF")
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ name, uri: pickerCopy.uri, lastModified: 0 }],
-    })
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ name, uri: pickerCopy.uri, lastModified: 0 }],
+  })
   const [{ content }] = await deviceDocumentGateway.pickDocuments()
   return content as File
 }

@@ -90,8 +90,8 @@ function MovementForm({ initialType, fixedItem }: MovementFormProps): ReactNode 
         placeholder="0"
         suffix={item?.unit}
       />
-      <TextField control={control} name="reason" label="Reason" placeholder={reasonPlaceholder} />
       {item && <BalancePreview item={item} type={type} quantityText={quantityText} />}
+      <TextField control={control} name="reason" label="Reason" placeholder={reasonPlaceholder} />
     </FormScreen>
   )
 }
