@@ -1,4 +1,4 @@
-import type { LinkingOptions, PathConfigMap } from "@react-navigation/native"
+import { getStateFromPath, type LinkingOptions, type PathConfigMap } from "@react-navigation/native"
 import * as Linking from "expo-linking"
 import type { RouteParams } from "@/lib/routes"
 
@@ -42,5 +42,19 @@ function createLinking(paths: PathConfigMap<RouteParams>): LinkingOptions<RouteP
 }
 
 // The stacks share no route name, because a shared route would stay open across a sign-in.
-export const signedOutLinking = createLinking({ SetPassword: "set-password" })
 export const signedInLinking = createLinking({ AccountLink: "set-password" })
+
+/** A link to a record cannot open before sign-in, so its params go to `deferRecordLink`. */
+export function createSignedOutLinking(
+  deferRecordLink: (params: RouteParams["RecordLink"]) => void,
+): LinkingOptions<RouteParams> {
+  return {
+    ...createLinking({ SetPassword: "set-password" }),
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config)
+      const route = state?.routes.at(-1)
+      if (route?.name === "RecordLink") deferRecordLink(route.params as RouteParams["RecordLink"])
+      return route?.name === "SetPassword" ? state : undefined
+    },
+  }
+}

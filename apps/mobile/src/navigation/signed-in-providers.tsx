@@ -1,5 +1,4 @@
-import { focusManager } from "@tanstack/react-query"
-import { type PropsWithChildren, type ReactNode, useEffect } from "react"
+import type { PropsWithChildren, ReactNode } from "react"
 import { useStore } from "zustand"
 import type { User } from "@/api/schema"
 import { CurrentCenterContext, CurrentUserContext, useSession } from "@/api/session-context"
@@ -7,17 +6,6 @@ import { useChecklistCache } from "@/features/checklists/use-checklist-cache"
 import { RealtimeProvider } from "@/features/messages/realtime-provider"
 import { useTicketCache } from "@/features/tickets/use-ticket-cache"
 import { OfflineProvider } from "@/offline/offline-provider"
-
-/** Reloads the stored user at start and on each return to the foreground. */
-function useUserReload(): void {
-  const session = useSession()
-  useEffect(() => {
-    // On failure the stored user stays in effect; the token manager handles a refusal.
-    const reloadUser = (): void => void session.reloadUser().catch(() => undefined)
-    reloadUser()
-    return focusManager.subscribe((isFocused) => isFocused && reloadUser())
-  }, [session])
-}
 
 /** Runs the features' hooks that keep the offline cache current. */
 function FeatureCaches(): ReactNode {
@@ -33,7 +21,6 @@ export function SignedInProviders({
 }: PropsWithChildren<{ user: User }>): ReactNode {
   const selectedCenterId = useStore(useSession().store, (state) => state.selectedCenterId)
   const center = user.centers.find(({ id }) => id === selectedCenterId) ?? user.centers[0] ?? null
-  useUserReload()
   return (
     <CurrentUserContext value={user}>
       <CurrentCenterContext value={center}>

@@ -1,4 +1,5 @@
 import { getCredentials } from "@test/api-server"
+import { createEvent } from "@test/event-fixtures"
 import { createFakeTokenStorage } from "@test/fake-adapters"
 import { createClient, renderApp, restartApp } from "@test/render-app"
 import { expectText, fillField, pressButton } from "@test/user-actions"
@@ -63,4 +64,13 @@ test("a link that is opened while signed in continues after signing out", async 
   await pressButton("Sign out and continue")
 
   await expectText("This link doesn’t work")
+})
+
+test("a record link opened while signed out opens after sign-in", async () => {
+  const event = await createEvent(await createClient("admin"))
+  await renderApp(undefined, `/centers/${event.centerId}/event/${event.id}`)
+
+  await signIn(getCredentials("partner1"))
+
+  await expectText("Open for registration")
 })
