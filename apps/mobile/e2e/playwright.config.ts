@@ -2,7 +2,7 @@ import { existsSync } from "node:fs"
 import path from "node:path"
 import { defineConfig } from "@playwright/test"
 
-const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"]
+const CHROMIUM_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"]
 
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
@@ -36,6 +36,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
+    { name: "bench", testMatch: "*.bench.ts", timeout: 600_000, workers: 1 },
     {
       name: "screenshots",
       testMatch: "*.screenshots.ts",

@@ -50,6 +50,13 @@ function createPrefetcher({ queryClient, pinQuery }: OfflineServices, scope: Api
   }
 }
 
+/** Resolves once the requests of the screen that is mounting have ended, so that they go first. */
+async function waitForScreenQueries({ queryClient }: OfflineServices): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve))
+  const queries = queryClient.getQueryCache().findAll({ type: "active", fetchStatus: "fetching" })
+  await Promise.allSettled(queries.map((query) => query.promise))
+}
+
 /**
  * Runs `prefetchQueries` on sign-in, start, center change, reconnect and return to the foreground,
  * so that a feature's data is there offline. Call it in a component that SignedInProviders mounts.
@@ -72,7 +79,12 @@ export function usePrefetch(
 
   useEffect(() => {
     if (!centerId) return
-    runPrefetch()
-    return subscribeToResume(() => runPrefetch())
-  }, [centerId])
+    let isCurrent = true
+    void waitForScreenQueries(services).then(() => isCurrent && runPrefetch())
+    const unsubscribe = subscribeToResume(() => runPrefetch())
+    return () => {
+      isCurrent = false
+      unsubscribe()
+    }
+  }, [centerId, services])
 }
