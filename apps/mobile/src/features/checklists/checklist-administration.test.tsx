@@ -7,6 +7,12 @@ import {
 import { createClient, renderApp } from "@test/render-app"
 import { expectText, fillField, pressButton, selectOption, setSwitch } from "@test/user-actions"
 import { fireEvent, screen } from "@testing-library/react-native"
+import { ScrollView } from "react-native"
+
+// The sortable list subscribes to its scroll view by native tag, which the preset's mock lacks.
+beforeEach(() => {
+  jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1)
+})
 
 test("a checklist copies the points of a template", async () => {
   await renderApp("admin", "/checklists")

@@ -1,8 +1,9 @@
-import type { ReactNode } from "react"
+import { type ReactNode, useContext } from "react"
 import { type FieldValues, useController } from "react-hook-form"
 import { View } from "react-native"
 import Sortable from "react-native-sortables"
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame"
+import { FormScrollContext } from "@/components/form/form-scroll-context"
 import { IconButton } from "@/components/ui/button"
 import { Section } from "@/components/ui/section"
 import { joinCaption } from "@/lib/text"
@@ -26,6 +27,8 @@ function getItemKey({ key }: PointItem): string {
 }
 
 function SortablePoints({ items, onChange }: SortablePointsProps): ReactNode {
+  const scrollRef = useContext(FormScrollContext)
+
   function changeLabel({ key, id }: PointItem, label: string): void {
     onChange(items.map((item) => (item.key === key ? { key, id, label } : item)))
   }
@@ -34,6 +37,7 @@ function SortablePoints({ items, onChange }: SortablePointsProps): ReactNode {
     <Sortable.Grid
       data={items}
       keyExtractor={getItemKey}
+      scrollableRef={scrollRef}
       customHandle
       overDrag="vertical"
       dragActivationDelay={0}
