@@ -42,6 +42,7 @@ CREATE TABLE premises (
     id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     center_id  uuid NOT NULL REFERENCES centers,
     unit_code  text COLLATE natural_order NOT NULL,
+    search_key text GENERATED ALWAYS AS (normalize_search_text(unit_code)) STORED,
     floor      text NOT NULL,
     area_m2    numeric NOT NULL CHECK (area_m2 > 0),
     partner_id uuid REFERENCES partners,

@@ -14,7 +14,7 @@ CREATE TABLE conversations (
     CHECK (staff_unread_count BETWEEN 0 AND last_sequence - staff_read_sequence),
     CHECK (partner_unread_count BETWEEN 0 AND last_sequence - partner_read_sequence)
 );
-CREATE INDEX conversations_center_id_idx ON conversations (center_id);
+CREATE INDEX conversations_activity_idx ON conversations (center_id, COALESCE(last_message_at, '0001-01-01Z') DESC);
 
 INSERT INTO conversations (center_id, partner_id) SELECT center_id, id FROM partners;
 

@@ -36,8 +36,11 @@ type Filter struct {
 
 // ListChecklists returns the latest scheduled date first, or the earliest first for open checklists.
 func (s *Service) ListChecklists(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter Filter, request pagination.Request) (pagination.Page[Checklist], error) {
-	query := selectChecklists(filterByScope(s.db.WithContext(ctx), principal, centerID))
-	query = database.FilterBySearch(query, filter.Search, unitCodeColumn, partnerNameColumn, inspectorNameColumn)
+	db := s.db.WithContext(ctx)
+	query := selectChecklists(filterByScope(db, principal, centerID))
+	if filter.Search != nil {
+		query = query.Where(buildSearchCondition(db, centerID, filter.Search))
+	}
 	if filter.PremisesID != nil {
 		query = query.Where("premises_id = ?", filter.PremisesID)
 	}
@@ -84,6 +87,16 @@ func filterByScope(db *gorm.DB, principal access.Principal, centerIDs ...uuid.UU
 		return query.Where("partner_id = ? AND status = ?", principal.PartnerID, StatusCompleted)
 	}
 	return query
+}
+
+// buildSearchCondition matches each unit, partner and staff member of centerID once instead of once per checklist.
+func buildSearchCondition(db *gorm.DB, centerID uuid.UUID, term *string) *gorm.DB {
+	premises := db.Table("premises").Select("id").Where("center_id = ?", centerID)
+	partners := db.Table("partners").Select("id").Where("center_id = ?", centerID)
+	staff := db.Table("employees").Select("user_id").Where("center_id = ?", centerID)
+	return db.Where("premises_id IN (?)", database.FilterBySearch(premises, term, "unit_code")).
+		Or("partner_id IN (?)", database.FilterBySearch(partners, term, "company_name")).
+		Or("inspector_id IN (?)", database.FilterBySearch(staff, term, "(SELECT display_name FROM users WHERE id = user_id)"))
 }
 
 func selectChecklists(scope *gorm.DB) *gorm.DB {

@@ -15,16 +15,18 @@ import (
 )
 
 // viewStatement selects the columns of ContractView. The sort key is negative for current contracts,
-// which ascend by end date, and positive for ended ones, which descend.
+// which ascend by end date, and positive for ended ones, which descend. Unlike joins, the
+// subqueries run only for the rows of the page.
 const viewStatement = `
-	SELECT contracts.*, partners.company_name AS partner_name, premises.unit_code, premises.area_m2,
+	SELECT contracts.*,
+		(SELECT company_name FROM partners WHERE id = contracts.partner_id) AS partner_name,
+		(SELECT unit_code FROM premises WHERE id = contracts.premises_id) AS unit_code,
+		(SELECT area_m2 FROM premises WHERE id = contracts.premises_id) AS area_m2,
 		status, end_date - today AS days_left,
 		(DATE '10000-01-01' - end_date) * CASE WHEN status IN ('expired', 'terminated') THEN 1 ELSE -1 END AS sort_key
 	FROM contracts
-	JOIN partners ON partners.id = contracts.partner_id
-	JOIN premises ON premises.id = contracts.premises_id
 	CROSS JOIN CAST(? AS date) AS today
-	CROSS JOIN get_contract_status(start_date, end_date, terminated_at, today) AS status
+	CROSS JOIN LATERAL (SELECT get_contract_status(start_date, end_date, terminated_at, today) AS status) AS derived
 	WHERE contracts.center_id = ?`
 
 var contractKeyset = pagination.NewKeyset("sort_key", "id", pagination.Ascending,

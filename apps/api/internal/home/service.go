@@ -72,11 +72,12 @@ func (s *Service) GetHome(ctx context.Context, principal access.Principal, cente
 	return home, err
 }
 
+// addSetupProgress uses min, which reads one index entry, where EXISTS would scan the rows of other centers.
 func (s *Service) addSetupProgress(ctx context.Context, centerID uuid.UUID, home *Home) error {
 	var setup openapi.SetupProgress
 	err := s.db.WithContext(ctx).Raw(`SELECT
-		EXISTS (SELECT FROM premises WHERE center_id = @centerID) AS has_premises,
-		EXISTS (SELECT FROM partners WHERE center_id = @centerID) AS has_partner,
+		(SELECT min(unit_code) FROM premises WHERE center_id = @centerID) IS NOT NULL AS has_premises,
+		(SELECT min(company_name) FROM partners WHERE center_id = @centerID) IS NOT NULL AS has_partner,
 		EXISTS (SELECT FROM employees WHERE center_id = @centerID OFFSET 1) AS has_team`,
 		sql.Named("centerID", centerID)).Find(&setup).Error
 	if err != nil {

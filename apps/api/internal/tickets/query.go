@@ -2,6 +2,7 @@ package tickets
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"regexp"
 	"strconv"
@@ -12,7 +13,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"loggia/api/internal/platform/access"
-	"loggia/api/internal/platform/database"
 	"loggia/api/internal/platform/pagination"
 )
 
@@ -166,11 +166,16 @@ func filterTickets(db *gorm.DB, principal access.Principal, centerID uuid.UUID, 
 	return query.Where(condition), nil
 }
 
+// unitCodeCondition matches a unit code with its hyphens, without them, or with spaces in their place.
+const unitCodeCondition = `(search_key LIKE build_search_pattern(@term)
+	OR replace(search_key, '-', '') LIKE build_search_pattern(@term)
+	OR replace(search_key, '-', ' ') LIKE build_search_pattern(@term))`
+
 // buildSearchCondition finds the matching units first, because a subquery inside OR cannot use an index.
 func buildSearchCondition(db *gorm.DB, centerID uuid.UUID, term string) (*gorm.DB, error) {
 	var premisesIDs []uuid.UUID
-	err := database.FilterBySearch(db.Table("premises").Where("center_id = ?", centerID), &term,
-		"unit_code", "replace(unit_code, '-', '')", "replace(unit_code, '-', ' ')").Pluck("id", &premisesIDs).Error
+	err := db.Table("premises").Where("center_id = ?", centerID).
+		Where(unitCodeCondition, sql.Named("term", term)).Pluck("id", &premisesIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("search premises of center %s: %w", centerID, err)
 	}
