@@ -16,12 +16,13 @@ import (
 var errMissingPermission = apierror.Forbidden()
 
 const participantsQuery = `
-	SELECT id AS user_id, false AS is_staff FROM users WHERE partner_id = ? AND active
+	SELECT id AS user_id, false AS is_staff FROM users WHERE partner_id = @PartnerID AND active
 	UNION ALL
-	SELECT user_id, true FROM employees
-	JOIN center_memberships USING (user_id, center_id)
-	JOIN users ON users.id = user_id
-	WHERE center_id = ? AND users.active AND (users.role = 'admin' OR employees.can_answer_messages)`
+	SELECT user_id, true FROM center_memberships JOIN users ON users.id = user_id
+	WHERE center_id = @CenterID AND active AND user_id = ANY (ARRAY(
+		SELECT id FROM users WHERE role = 'admin'
+		UNION ALL
+		SELECT user_id FROM employees WHERE center_id = @CenterID AND can_answer_messages))`
 
 type participant struct {
 	UserID  uuid.UUID
@@ -33,7 +34,7 @@ type participantList []participant
 // listParticipants returns the users who may read conversation now.
 func listParticipants(tx *gorm.DB, conversation Conversation) (participantList, error) {
 	var participants participantList
-	if err := tx.Raw(participantsQuery, conversation.PartnerID, conversation.CenterID).Find(&participants).Error; err != nil {
+	if err := tx.Raw(participantsQuery, conversation).Find(&participants).Error; err != nil {
 		return nil, fmt.Errorf("list participants of conversation %s: %w", conversation.ID, err)
 	}
 	return participants, nil
