@@ -105,3 +105,17 @@ test("dragging a point reorders a draft", async ({ server, openApp }) => {
     "Door",
   ])
 })
+
+test("dragging a point to the edge scrolls the form", async ({ server, openApp }) => {
+  const labels = Array.from({ length: 20 }, (_value, index) => `Socket ${index + 1}`)
+  const { id } = await createChecklist(await server.createClient("admin"), labels)
+  const app = await openApp("admin", `/checklists/${id}`)
+  await app.pressButton("Edit")
+
+  await app.getButton("Reorder point 1").hover()
+  const footerButton = await app.getButton("Save").boundingBox()
+  await app.page.mouse.down()
+  await app.page.mouse.move(footerButton.x, footerButton.y, { steps: 200 })
+
+  await expect(app.page.getByRole("textbox", { name: "New point" })).toBeInViewport()
+})

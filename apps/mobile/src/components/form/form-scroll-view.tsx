@@ -1,16 +1,10 @@
-import {
-  type ComponentRef,
-  type PropsWithChildren,
-  type ReactNode,
-  useEffect,
-  useRef,
-  useState,
-} from "react"
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from "react"
 import { type ScrollViewProps, View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
-import { useReducedMotion } from "react-native-reanimated"
+import { useAnimatedRef, useReducedMotion } from "react-native-reanimated"
 import { Banner } from "@/components/ui/banner"
 import { createFieldRegistry, FieldRegistryContext, measureFirstError } from "./field-registry"
+import { FormScrollContext, type FormScrollInstance } from "./form-scroll-context"
 import type { FormSubmission } from "./use-app-form"
 
 /** Room under the focused input for its underline and error. */
@@ -31,7 +25,7 @@ export function FormScrollView({
   children,
 }: FormScrollViewProps): ReactNode {
   const [registry] = useState(createFieldRegistry)
-  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null)
+  const scrollRef = useAnimatedRef<FormScrollInstance>()
   const contentRef = useRef<View>(null)
   const isMotionReduced = useReducedMotion()
 
@@ -45,7 +39,7 @@ export function FormScrollView({
       if (y !== undefined) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced })
     })
     return () => cancelAnimationFrame(frame)
-  }, [failureCount, registry, isMotionReduced])
+  }, [failureCount, registry, isMotionReduced, scrollRef])
 
   return (
     <FieldRegistryContext value={registry}>
@@ -56,7 +50,7 @@ export function FormScrollView({
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false}>
-          {children}
+          <FormScrollContext value={scrollRef}>{children}</FormScrollContext>
         </View>
       </KeyboardAwareScrollView>
     </FieldRegistryContext>
