@@ -52,7 +52,10 @@ async function fetchText(
   try {
     const response = await fetch(url, { ...init, signal: controller.signal })
     const contentType = response.headers.get("Content-Type") ?? ""
-    return { status: response.status, contentType, text: await response.text() }
+    const text = await response.text()
+    // On Android, Expo's fetch resolves with a partial body when the connection drops; parsing detects it.
+    if (contentType.includes("json") && response.status !== 204) JSON.parse(text)
+    return { status: response.status, contentType, text }
   } finally {
     clearTimeout(timer)
   }

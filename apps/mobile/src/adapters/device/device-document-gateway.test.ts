@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker"
 import { File, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
+import { NetworkError } from "@/api/errors"
 import { deviceDocumentGateway } from "./device-document-gateway"
 import { clearDownloads } from "./downloads"
 
@@ -41,6 +42,12 @@ test("a picked file carries its original name", async () => {
   expect(await content.text()).toBe("%PDF")
 })
 
+test("characters that Android rejects in a file URI are replaced", async () => {
+  const content = await pickDocument("Lease[1]|signed.pdf")
+
+  expect(content.name).toBe("Lease-1--signed.pdf")
+})
+
 test("a cancelled picker gives no documents", async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null })
 
@@ -65,6 +72,13 @@ test("an incomplete local copy is downloaded again", async () => {
   await (await openLease()).write("%P")
 
   expect(await (await openLease()).text()).toBe("%PDF")
+})
+
+test("a truncated download is not shared", async () => {
+  downloadBytes.mockResolvedValueOnce(Uint8Array.from(Buffer.from("%P")))
+
+  await expect(openLease()).rejects.toBeInstanceOf(NetworkError)
+  expect(shareAsync).not.toHaveBeenCalled()
 })
 
 test("the sign-out cleanup deletes picked and downloaded documents", async () => {
