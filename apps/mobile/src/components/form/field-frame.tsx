@@ -25,9 +25,9 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
 
   useEffect(() => {
     if (!error) return
-    invalidFields.add(frameRef)
+    invalidFields.set(frameRef, `${label}: ${error}`)
     return () => void invalidFields.delete(frameRef)
-  }, [error, invalidFields])
+  }, [label, error, invalidFields])
 
   return (
     <View ref={frameRef} collapsable={false} className="py-[9px]">

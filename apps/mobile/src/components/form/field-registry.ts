@@ -4,7 +4,8 @@ import { createRequiredContext } from "@/lib/required-context"
 
 /** The mounted fields of a form, in mount order. */
 export type FieldRegistry = {
-  invalidFields: Set<RefObject<View | null>>
+  /** The label and error of each invalid field, as a screen reader announces them. */
+  invalidFields: Map<RefObject<View | null>, string>
   textInputs: Set<RefObject<TextInput | null>>
 }
 
@@ -12,7 +13,7 @@ export const [FieldRegistryContext, useFieldRegistry] =
   createRequiredContext<FieldRegistry>("FieldRegistryContext")
 
 export function createFieldRegistry(): FieldRegistry {
-  return { invalidFields: new Set(), textInputs: new Set() }
+  return { invalidFields: new Map(), textInputs: new Set() }
 }
 
 /** Moves focus to the text input after `inputRef`, or closes the keyboard after the last one. */
@@ -32,7 +33,7 @@ export async function measureFirstError(
   content: View,
 ): Promise<number | undefined> {
   const offsets = await Promise.all(
-    [...invalidFields].map(
+    [...invalidFields.keys()].map(
       (fieldRef) =>
         new Promise<number>((resolve) =>
           fieldRef.current?.measureLayout(content, (_x, y) => resolve(y)),

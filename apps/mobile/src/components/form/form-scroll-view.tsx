@@ -1,8 +1,9 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from "react"
-import { type ScrollViewProps, View } from "react-native"
+import { AccessibilityInfo, type ScrollViewProps, View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useAnimatedRef, useReducedMotion } from "react-native-reanimated"
 import { Banner } from "@/components/ui/banner"
+import { joinCaption } from "@/lib/text"
 import { createFieldRegistry, FieldRegistryContext, measureFirstError } from "./field-registry"
 import { FormScrollContext, type FormScrollInstance } from "./form-scroll-context"
 import type { FormSubmission } from "./use-app-form"
@@ -19,7 +20,7 @@ type FormScrollViewProps = PropsWithChildren<{
 
 /** Scrolls a form's fields: it keeps the focused one above the keyboard and reveals the first error. */
 export function FormScrollView({
-  form: { failureCount },
+  form: { failureCount, errorMessage },
   footerHeight = 0,
   onScroll,
   children,
@@ -33,13 +34,16 @@ export function FormScrollView({
     if (failureCount === 0) return
     // The fields render their errors in the next frame.
     const frame = requestAnimationFrame(async () => {
+      // VoiceOver and TalkBack do not read a text for its "alert" role.
+      const announcement = joinCaption(errorMessage, ...registry.invalidFields.values())
+      if (announcement) AccessibilityInfo.announceForAccessibility(announcement)
       const y = contentRef.current
         ? await measureFirstError(registry, contentRef.current)
         : undefined
       if (y !== undefined) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced })
     })
     return () => cancelAnimationFrame(frame)
-  }, [failureCount, registry, isMotionReduced, scrollRef])
+  }, [failureCount, errorMessage, registry, isMotionReduced, scrollRef])
 
   return (
     <FieldRegistryContext value={registry}>
