@@ -1,12 +1,13 @@
 import { StatusBar } from "expo-status-bar"
-import { type ReactNode, useState } from "react"
-import { Modal, View } from "react-native"
+import { type ReactNode, useEffect, useState } from "react"
+import { Keyboard, Modal, View } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { IconButton } from "@/components/ui/button"
 import { Icon } from "@/components/ui/icon"
 import { Spinner } from "@/components/ui/spinner"
 import { Text } from "@/components/ui/text"
+import { useCloseOnBlur } from "@/components/ui/use-close-on-blur"
 import type { Photo } from "@/offline/photo"
 import { PALETTES } from "@/theme/tokens"
 import { ThemeNameContext } from "@/theme/use-palette"
@@ -44,6 +45,8 @@ function PhotoPage({ photo }: { photo: Photo }): ReactNode {
 export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerProps): ReactNode {
   const [index, setIndex] = useState(initialIndex)
   const { top, bottom } = useSafeAreaInsets()
+  useCloseOnBlur(true, onClose)
+  useEffect(() => Keyboard.dismiss(), [])
   return (
     <Modal
       transparent

@@ -79,6 +79,7 @@ export function QueryBanner({ query }: { query: QueryState<unknown> }): ReactNod
 /** Returns a pull-to-refresh control that spins only for the user's own pull. */
 export function useRefreshControl(
   refetch: () => Promise<unknown>,
+  topInset = 0,
 ): ReactElement<RefreshControlProps> {
   const [isRefreshing, setIsRefreshing] = useState(false)
   const palette = usePalette()
@@ -93,6 +94,7 @@ export function useRefreshControl(
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={refreshData}
+      progressViewOffset={topInset}
       tintColor={palette.primary}
       colors={[palette.primary]}
       progressBackgroundColor={palette.surface}

@@ -6,12 +6,15 @@ import BottomSheet, {
 import { Portal } from "@rn-primitives/portal"
 import { type PropsWithChildren, type ReactNode, useEffect, useId, useRef, useState } from "react"
 import { BackHandler, Keyboard, Platform, View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import type { Disclosure } from "@/lib/use-disclosure"
 import { RADII } from "@/theme/tokens"
 import { usePalette } from "@/theme/use-palette"
 import { IconButton } from "./button"
+import { useSheetRegistration } from "./sheet-host"
 import { Text } from "./text"
+import { useCloseOnBlur } from "./use-close-on-blur"
 
 const ANIMATION = { duration: 220 }
 const FULL_HEIGHT = ["94%"]
@@ -36,6 +39,12 @@ function Handle(): ReactNode {
   return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-border-input" />
 }
 
+/** Ends the list of a full-height sheet above the keyboard. */
+function KeyboardSpacer(): ReactNode {
+  const height = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0))
+  return <View style={{ height }} />
+}
+
 export function SheetHeader({ disclosure, title }: Omit<SheetProps, "children">): ReactNode {
   return (
     <View className="flex-row items-center pl-page pr-2.5">
@@ -48,7 +57,7 @@ export function SheetHeader({ disclosure, title }: Omit<SheetProps, "children">)
 }
 
 /**
- * The animated surface of a sheet. Children render in the root PortalHost, outside the screen's
+ * The animated surface of a sheet. Children render in the SheetHost, outside the screen's
  * navigation context, so the sheet's owner calls the query hooks.
  */
 export function SheetSurface({
@@ -62,6 +71,8 @@ export function SheetSurface({
   const [isMounted, setIsMounted] = useState(false)
   const { top } = useSafeAreaInsets()
   const palette = usePalette()
+  useCloseOnBlur(isOpen, close)
+  useSheetRegistration(isOpen)
 
   useEffect(() => {
     if (isOpen) {
@@ -94,6 +105,8 @@ export function SheetSurface({
         role="dialog"
         aria-label={title}
         aria-modal={isOpen}
+        // A native View ignores aria-modal.
+        accessibilityViewIsModal={isOpen}
         aria-hidden={!isOpen}
         onAccessibilityEscape={close}
         className="absolute inset-0 overflow-hidden"
@@ -119,6 +132,7 @@ export function SheetSurface({
           accessibilityLabel={null}
         >
           {children}
+          {isFullHeight && <KeyboardSpacer />}
         </BottomSheet>
       </View>
     </Portal>

@@ -20,7 +20,8 @@ export function SwitchRow({ label, caption, value, onChange }: SwitchRowProps): 
       trailing={
         <View className="min-h-11 justify-center">
           <Switch
-            aria-label={label}
+            // A native Switch ignores aria-label.
+            accessibilityLabel={label}
             value={value}
             onValueChange={onChange}
             hitSlop={12}

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react"
-import { FlatList, Keyboard, ScrollView, View } from "react-native"
+import { FlatList, ScrollView, View } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
 import type { Conversation } from "@/api/schema"
 import { useCurrentCenter, useCurrentUser } from "@/api/session-context"
@@ -103,9 +103,6 @@ export function MessageList({ conversation, history }: MessageListProps): ReactN
   useEffect(() => {
     if (lastEntryId) listRef.current?.scrollToOffset({ offset: 0, animated })
   }, [lastEntryId, animated])
-  useEffect(() => {
-    if (openPhoto) Keyboard.dismiss()
-  }, [openPhoto])
 
   if (rows.length === 0) return <EmptyHistory conversation={conversation} history={history} />
   return (
