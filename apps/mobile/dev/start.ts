@@ -27,11 +27,12 @@ function stopProcesses(exitCode: number | null): void {
 function startExpo(apiPort: string): ChildProcess {
   return spawn(
     process.execPath,
-    [require.resolve("expo/bin/cli"), "start", "--offline", ...process.argv.slice(2)],
+    [require.resolve("expo/bin/cli"), "start", ...process.argv.slice(2)],
     {
       cwd: __dirname,
       stdio: "inherit",
-      env: { ...process.env, EXPO_PUBLIC_API_PORT: apiPort },
+      // Expo Go on an iPhone needs a signed-in CLI: run `npx expo login`, and set EXPO_OFFLINE=0.
+      env: { EXPO_OFFLINE: "1", ...process.env, EXPO_PUBLIC_API_PORT: apiPort },
     },
   ).on("exit", stopProcesses)
 }
