@@ -1,4 +1,5 @@
 import type { ApiServer } from "@test/api-server"
+import { searchTickets } from "@test/ticket-fixtures"
 import type { AppPage } from "./support/app-page"
 import { expect, test } from "./support/fixtures"
 import { addPhotos, chooseLibraryPhotos, setCameraPermission } from "./support/photos"
@@ -7,14 +8,9 @@ import { startTicket } from "./support/ticket-form"
 const TITLE = "Skylight drips on the shelves"
 
 async function expectOneTicket(server: ApiServer, expectedPhotoCount: number) {
-  const { api, path } = await server.createClient("admin")
+  const admin = await server.createClient("admin")
   await expect
-    .poll(async () => {
-      const { data } = await api.GET("/centers/{centerId}/tickets", {
-        params: { path, query: { q: TITLE } },
-      })
-      return data.items.map(({ photoKeys }) => photoKeys.length)
-    })
+    .poll(async () => (await searchTickets(admin, TITLE)).map(({ photoKeys }) => photoKeys.length))
     .toEqual([expectedPhotoCount])
 }
 

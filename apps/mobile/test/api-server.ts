@@ -6,7 +6,8 @@ import path from "node:path"
 import { pathToFileURL } from "node:url"
 import createClient from "openapi-fetch"
 import type { ApiScope } from "@/api/queries"
-import type { paths, TokenPair, User } from "@/api/schema"
+import type { LoginInput, paths, TokenPair, User } from "@/api/schema"
+import type { ApiClient } from "@/api/transport"
 import accounts from "../../api/dev/accounts.json"
 
 export const BINARY_DIRECTORY = path.resolve(__dirname, "../../api/dist/test")
@@ -27,14 +28,14 @@ export type ApiServer = {
 // Captured before a test replaces the global to cut the app's connection.
 const nodeFetch = globalThis.fetch
 
-export function getCredentials(accountName: AccountName) {
+export function getCredentials(accountName: AccountName): LoginInput {
   const { email, password } = accounts.find((account) =>
     account.email.startsWith(`${accountName}@`),
   )
   return { email, password }
 }
 
-function createThrowingClient(baseUrl: string, headers = {}) {
+function createThrowingClient(baseUrl: string, headers = {}): ApiClient {
   return createClient<paths>({
     baseUrl,
     headers,
@@ -57,7 +58,7 @@ async function createTestClient(url: string, accountName: AccountName): Promise<
   return { api, centerId, path: { centerId }, user, tokens }
 }
 
-export type ApiServerOptions = { isEmpty?: boolean; environment?: Record<string, string> }
+type ApiServerOptions = { isEmpty?: boolean; environment?: Record<string, string> }
 
 /** Starts the real server on a free port with a database of its own, which it drops when it stops. */
 export async function startApiServer({

@@ -1,9 +1,10 @@
-import type { Checklist, ChecklistStatus } from "@/api/schema"
+import type { Checklist, ChecklistStatus, ChecklistTemplate } from "@/api/schema"
+import { getCenterToday } from "@/lib/dates"
 import type { TestClient } from "./api-server"
 
 /** Creates a draft for the seeded vacant unit A-9. */
 export async function createChecklist(
-  { api, path }: TestClient,
+  { api, path, user }: TestClient,
   points = ["Door", "Floor", "Lights"],
 ): Promise<Checklist> {
   const { data } = await api.GET("/centers/{centerId}/premises", {
@@ -11,7 +12,7 @@ export async function createChecklist(
   })
   const body = {
     premisesId: data.items[0].id,
-    scheduledDate: new Date().toISOString().slice(0, 10),
+    scheduledDate: getCenterToday(user.centers[0].timezone),
     points,
   }
   return (await api.POST("/centers/{centerId}/checklists", { params: { path }, body })).data
@@ -39,6 +40,6 @@ export async function getChecklistStatus(
   return (await getChecklist(client, checklistId)).status
 }
 
-export async function listTemplates({ api, path }: TestClient) {
+export async function listTemplates({ api, path }: TestClient): Promise<ChecklistTemplate[]> {
   return (await api.GET("/centers/{centerId}/checklist-templates", { params: { path } })).data.items
 }

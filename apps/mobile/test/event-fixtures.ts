@@ -3,7 +3,7 @@ import type { TestClient } from "./api-server"
 
 const HOUR_MS = 3_600_000
 
-export function getFutureInstant(hourCount: number) {
+export function getFutureInstant(hourCount: number): string {
   return new Date(Date.now() + hourCount * HOUR_MS).toISOString()
 }
 
@@ -22,11 +22,11 @@ export async function createEvent(
   return (await api.POST("/centers/{centerId}/events", { params: { path }, body })).data
 }
 
-export async function registerForEvent({ api }: TestClient, eventId: string) {
+export async function registerForEvent({ api }: TestClient, eventId: string): Promise<void> {
   await api.POST("/events/{eventId}/registrations", { params: { path: { eventId } } })
 }
 
-export async function listAttendeeNames({ api }: TestClient, eventId: string) {
+export async function listAttendeeNames({ api }: TestClient, eventId: string): Promise<string[]> {
   const { data } = await api.GET("/events/{eventId}/registrations", {
     params: { path: { eventId } },
   })

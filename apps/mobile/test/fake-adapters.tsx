@@ -1,3 +1,4 @@
+import type { ReactNode } from "react"
 import { TextInput } from "react-native"
 import type { Adapters } from "@/adapters/adapters"
 import type { TokenStorage } from "@/adapters/token-storage"
@@ -19,7 +20,7 @@ export function createFakeTokenStorage(initialTokens: TokenPair | null = null): 
   }
 }
 
-function FakeDateTimePicker({ onConfirm }) {
+function FakeDateTimePicker({ onConfirm }): ReactNode {
   return <TextInput testID="date-time-picker" onChangeText={onConfirm} />
 }
 

@@ -1,8 +1,13 @@
 import type { DocumentGateway } from "@/adapters/documents"
 
+type OpenedDocument = { name: string; text: string }
+type FakeDocumentGateway = DocumentGateway & { openedDocuments: OpenedDocument[] }
+
 /** Picks one file per entry of `contentsByName`, and records what is opened. */
-export function createFakeDocumentGateway(contentsByName: Record<string, string> = {}) {
-  const openedDocuments: { name: string; text: string }[] = []
+export function createFakeDocumentGateway(
+  contentsByName: Record<string, string> = {},
+): FakeDocumentGateway {
+  const openedDocuments: OpenedDocument[] = []
   const gateway: DocumentGateway = {
     pickDocuments: async () =>
       Object.entries(contentsByName).map(([name, text]) => ({

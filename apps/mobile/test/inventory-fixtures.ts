@@ -13,7 +13,7 @@ export async function createItem(
   return (await api.POST("/centers/{centerId}/inventory-items", { params: { path }, body })).data
 }
 
-export async function getItemQuantity({ api, path }: TestClient, itemId: string) {
+export async function getItemQuantity({ api, path }: TestClient, itemId: string): Promise<string> {
   const { data } = await api.GET("/centers/{centerId}/inventory-items/{itemId}", {
     params: { path: { ...path, itemId } },
   })

@@ -22,7 +22,11 @@ export async function getOwnConversation({ api, path }: TestClient): Promise<Con
   return (await api.GET("/centers/{centerId}/conversations", { params: { path } })).data.items[0]
 }
 
-export async function sendMessage({ api }: TestClient, conversationId: string, text: string) {
+export async function sendMessage(
+  { api }: TestClient,
+  conversationId: string,
+  text: string,
+): Promise<void> {
   await api.POST("/conversations/{conversationId}/messages", {
     params: { path: { conversationId } },
     body: { text },
@@ -30,14 +34,21 @@ export async function sendMessage({ api }: TestClient, conversationId: string, t
 }
 
 /** Returns the first page of messages, oldest first. */
-export async function listMessages({ api }: TestClient, conversationId: string) {
+export async function listMessages(
+  { api }: TestClient,
+  conversationId: string,
+): Promise<Message[]> {
   const { data } = await api.GET("/conversations/{conversationId}/messages", {
     params: { path: { conversationId }, query: { after: 0 } },
   })
   return data.items
 }
 
-export async function markRead({ api }: TestClient, conversationId: string, sequence: number) {
+export async function markRead(
+  { api }: TestClient,
+  conversationId: string,
+  sequence: number,
+): Promise<void> {
   await api.POST("/conversations/{conversationId}/read", {
     params: { path: { conversationId } },
     body: { sequence },
@@ -49,7 +60,7 @@ export async function setPartnerArchived(
   { api, centerId }: TestClient,
   partnerId: string,
   archived: boolean,
-) {
+): Promise<void> {
   const params = { path: { centerId, partnerId } }
   const { data } = await api.GET("/centers/{centerId}/partners/{partnerId}", { params })
   await api.PATCH("/centers/{centerId}/partners/{partnerId}", {

@@ -5,7 +5,7 @@ import { Linking } from "react-native"
 import type { Adapters } from "@/adapters/adapters"
 import { createSession } from "@/api/session"
 import { App } from "@/app"
-import { type AccountName, type ApiServer, startApiServer } from "./api-server"
+import { type AccountName, type ApiServer, startApiServer, type TestClient } from "./api-server"
 import { createFakeAdapters } from "./fake-adapters"
 
 // Importing this module gives every test of a file a new install and its own seeded server.
@@ -29,16 +29,26 @@ afterEach(async () => {
   await server.stop()
 })
 
-export function createClient(accountName: AccountName) {
+export function createClient(accountName: AccountName): Promise<TestClient> {
   return server.createClient(accountName)
 }
 
 /** Cuts or restores the app's HTTP connection; test clients keep theirs. */
-export function setServerReachable(isReachable: boolean) {
+export function setServerReachable(isReachable: boolean): void {
   globalThis.fetch = isReachable ? nodeFetch : () => Promise.reject(new TypeError("fetch failed"))
 }
 
-function launchApp(linkPath?: string) {
+/** Lets the app's POST requests to a URL that ends in `pathSuffix` reach the server, and fails their responses. */
+export function dropPostResponses(pathSuffix: string): void {
+  globalThis.fetch = async (url, init) => {
+    const response = await nodeFetch(url, init)
+    if (init.method === "POST" && String(url).endsWith(pathSuffix))
+      throw new TypeError("fetch failed")
+    return response
+  }
+}
+
+function launchApp(linkPath?: string): void {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(linkPath ? `loggia:/${linkPath}` : null)
   render(<App apiUrl={server.url} adapters={installedAdapters} />)
 }
@@ -48,7 +58,7 @@ export async function renderApp(
   accountName?: AccountName,
   linkPath?: string,
   adapters: Partial<Adapters> = {},
-) {
+): Promise<void> {
   installedAdapters = { ...createFakeAdapters(), ...adapters }
   if (accountName) {
     const { tokens } = await createClient(accountName)
@@ -58,7 +68,7 @@ export async function renderApp(
 }
 
 /** Closes the app and starts it again with what it had stored. */
-export function restartApp(linkPath?: string) {
+export function restartApp(linkPath?: string): void {
   screen.unmount()
   launchApp(linkPath)
 }

@@ -1,4 +1,11 @@
-import type { Task, TaskInput, TaskUpdateInput, Ticket, TicketInput } from "@/api/schema"
+import type {
+  Task,
+  TaskInput,
+  TaskUpdateInput,
+  Ticket,
+  TicketInput,
+  TicketSummary,
+} from "@/api/schema"
 import { getCenterToday } from "@/lib/dates"
 import type { TestClient } from "./api-server"
 
@@ -22,7 +29,10 @@ export async function getTicket({ api, path }: TestClient, ticketId: string): Pr
   return (await api.GET("/centers/{centerId}/tickets/{ticketId}", { params })).data
 }
 
-export async function searchTickets({ api, path }: TestClient, q: string) {
+export async function searchTickets(
+  { api, path }: TestClient,
+  q: string,
+): Promise<TicketSummary[]> {
   const { data } = await api.GET("/centers/{centerId}/tickets", { params: { path, query: { q } } })
   return data.items
 }
@@ -52,12 +62,12 @@ export async function createTaskUpdate(
   { api, path }: TestClient,
   taskId: string,
   body: TaskUpdateInput,
-) {
+): Promise<void> {
   const params = { path: { ...path, taskId } }
   await api.POST("/centers/{centerId}/tasks/{taskId}/updates", { params, body })
 }
 
-export async function cancelTask({ api, path }: TestClient, taskId: string) {
+export async function cancelTask({ api, path }: TestClient, taskId: string): Promise<void> {
   const params = { path: { ...path, taskId } }
   await api.POST("/centers/{centerId}/tasks/{taskId}/cancel", { params })
 }

@@ -1,11 +1,11 @@
 // Decimal values stay strings from the keypad to the API, so no digit passes through a float.
 import { getLocales } from "expo-localization"
 
-export type DecimalParseResult = { value: string } | { error: string }
+type DecimalParseResult = { value: string } | { error: string }
 
 const NOT_A_NUMBER = { error: "Enter a number." }
 
-export function getDecimalSeparator(): "." | "," {
+function getDecimalSeparator(): "." | "," {
   return getLocales()[0].decimalSeparator === "," ? "," : "."
 }
 
@@ -18,28 +18,28 @@ export function parseDecimal(
   if (/^[-−]/.test(text)) return { error: "Enter 0 or more." }
   if (!/^[\d.,]*\d[.,]?$/.test(text)) return NOT_A_NUMBER
 
-  const plain = text.match(/^(\d*)(?:([.,])(\d*))?$/)
-  if (plain) {
-    const [, whole = "", separator, fraction = ""] = plain
-    const mayBeGrouped = /^[1-9]\d{0,2}$/.test(whole) && fraction.length === 3
+  const ungroupedMatch = text.match(/^(\d*)(?:([.,])(\d*))?$/)
+  if (ungroupedMatch) {
+    const [, integerPart = "", separator, fractionPart = ""] = ungroupedMatch
+    const mayBeGrouped = /^[1-9]\d{0,2}$/.test(integerPart) && fractionPart.length === 3
     if (mayBeGrouped && separator !== decimalSeparator) {
       return {
-        error: `${text} could mean two amounts. Type ${whole}${fraction} or ${whole}${decimalSeparator}${fraction}.`,
+        error: `${text} could mean two amounts. Type ${integerPart}${fractionPart} or ${integerPart}${decimalSeparator}${fractionPart}.`,
       }
     }
-    return { value: joinDigits(whole, fraction) }
+    return { value: joinDigits(integerPart, fractionPart) }
   }
 
-  const grouped = text.match(/^(\d{1,3}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/)
-  if (!grouped) return NOT_A_NUMBER
-  const [, whole = "", , fraction = ""] = grouped
-  return { value: joinDigits(whole.replace(/\D/g, ""), fraction) }
+  const groupedMatch = text.match(/^(\d{1,3}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/)
+  if (!groupedMatch) return NOT_A_NUMBER
+  const [, integerPart = "", , fractionPart = ""] = groupedMatch
+  return { value: joinDigits(integerPart.replace(/\D/g, ""), fractionPart) }
 }
 
-function joinDigits(whole: string, fraction: string): string {
-  const significantWhole = whole.replace(/^0+/, "") || "0"
-  const significantFraction = fraction.replace(/0+$/, "")
-  return significantFraction ? `${significantWhole}.${significantFraction}` : significantWhole
+function joinDigits(integerPart: string, fractionPart: string): string {
+  const significantInteger = integerPart.replace(/^0+/, "") || "0"
+  const significantFraction = fractionPart.replace(/0+$/, "")
+  return significantFraction ? `${significantInteger}.${significantFraction}` : significantInteger
 }
 
 export function countDecimalPlaces(value: string): number {
@@ -59,7 +59,10 @@ export function formatDecimal(
   value: string | number,
   decimalSeparator: string = getDecimalSeparator(),
 ): string {
-  const [whole = "", fraction] = String(value).split(".")
-  const groupedWhole = whole.replace(/\B(?=(\d{3})+$)/g, decimalSeparator === "," ? "." : ",")
-  return fraction ? `${groupedWhole}${decimalSeparator}${fraction}` : groupedWhole
+  const [integerPart = "", fractionPart] = String(value).split(".")
+  const groupedInteger = integerPart.replace(
+    /\B(?=(\d{3})+$)/g,
+    decimalSeparator === "," ? "." : ",",
+  )
+  return fractionPart ? `${groupedInteger}${decimalSeparator}${fractionPart}` : groupedInteger
 }

@@ -6,7 +6,7 @@ import { countCharacters, formatCount } from "./text"
 type TextLimits = { minLength?: number; maxLength: number }
 type NumberLimits = { minimum: number; maximum: number }
 
-const MAX_WHOLE_DIGITS = 12
+const MAX_INTEGER_DIGITS = 12
 
 /** Trimmed text within `limits`; `requiredMessage` is shown when it is too short. */
 export function createTextSchema(
@@ -48,10 +48,18 @@ export function createDecimalSchema(maxDecimalPlaces: number): z.ZodType<string,
         .string()
         .refine((value) => countDecimalPlaces(value) <= maxDecimalPlaces, precisionMessage)
         .refine(
-          (value) => Number(value) < 10 ** MAX_WHOLE_DIGITS,
-          `Use at most ${MAX_WHOLE_DIGITS} digits.`,
+          (value) => Number(value) < 10 ** MAX_INTEGER_DIGITS,
+          `Use at most ${MAX_INTEGER_DIGITS} digits.`,
         ),
     )
+}
+
+/** Like createDecimalSchema; blank text is "0". */
+export function createOptionalDecimalSchema(maxDecimalPlaces: number): z.ZodType<string, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || "0")
+    .pipe(createDecimalSchema(maxDecimalPlaces))
 }
 
 export function createIntegerSchema({ minimum, maximum }: NumberLimits): z.ZodType<number, string> {

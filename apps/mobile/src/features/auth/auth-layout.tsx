@@ -14,7 +14,7 @@ type AuthFormScreenProps = PropsWithChildren<{
   submitLabel: string
 }>
 
-/** A one-field form under an explanation. It holds nothing worth keeping, so it closes without a question. */
+/** A one-field form under an explanation. It closes without the discard confirmation. */
 export function AuthFormScreen({
   heading,
   message,
@@ -37,7 +37,7 @@ export function AuthFormScreen({
 
 type AuthNoticeScreenProps = PropsWithChildren<{ title: string; notice: EmptyStateProps }>
 
-/** An outcome in the middle of the screen; `children` are the buttons that lead on. */
+/** A centered notice; `children` are its footer buttons. */
 export function AuthNoticeScreen({ title, notice, children }: AuthNoticeScreenProps): ReactNode {
   return (
     <Screen title={title} isModal footer={children}>

@@ -81,7 +81,7 @@ function SetPasswordForm({ code, details, onRefused }: SetPasswordFormProps): Re
       }
     },
   })
-  const { fieldLabel, ...wording } = {
+  const { fieldLabel, ...screenTexts } = {
     invite: {
       title: "Accept invite",
       heading: `Welcome to ${details.centerName}`,
@@ -99,7 +99,7 @@ function SetPasswordForm({ code, details, onRefused }: SetPasswordFormProps): Re
   }[details.purpose]
 
   return (
-    <AuthFormScreen {...wording} form={form}>
+    <AuthFormScreen {...screenTexts} form={form}>
       <TextField
         control={form.control}
         name="password"

@@ -2,13 +2,7 @@ import { getCredentials } from "@test/api-server"
 import { createEvent } from "@test/event-fixtures"
 import { createFakeTokenStorage } from "@test/fake-adapters"
 import { createClient, renderApp, restartApp } from "@test/render-app"
-import { expectText, fillField, pressButton } from "@test/user-actions"
-
-async function signIn({ email, password }) {
-  await fillField("E-mail", email)
-  await fillField("Password", password)
-  await pressButton("Sign in")
-}
+import { expectText, pressButton, signIn } from "@test/user-actions"
 
 test.each([
   ["admin", "Open tickets"],

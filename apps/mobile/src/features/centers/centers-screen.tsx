@@ -1,11 +1,11 @@
 import type { ReactNode } from "react"
 import { useCurrentCenter } from "@/api/session-context"
+import { useCurrentUserQuery } from "@/api/user-reload"
 import { IconButton } from "@/components/ui/button"
 import { RecordScreen } from "@/components/ui/record-screen"
 import { Chevron, Row } from "@/components/ui/row"
 import { Text } from "@/components/ui/text"
 import { IconTile } from "@/components/ui/tile"
-import { useCurrentUserQuery } from "@/features/profile/user-reload"
 import type { ScreenProps } from "@/lib/routes"
 import { formatTimeZone } from "./time-zones"
 

@@ -9,8 +9,8 @@ import { QueryFallback } from "@/components/ui/query-states"
 import { RecordHeading } from "@/components/ui/section"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
 import { Text } from "@/components/ui/text"
+import { formatArea } from "@/features/premises/premises-format"
 import { formatDate, getCenterToday, toCenterDate } from "@/lib/dates"
-import { formatDecimal } from "@/lib/decimal"
 import { joinCaption } from "@/lib/text"
 import { defineRetrofitListQuery } from "./contract-queries"
 import { CONTRACT_STATUSES, describeTerm, getTermFraction } from "./contract-status"
@@ -37,7 +37,7 @@ function ContractHeading({ contract }: { contract: Contract }): ReactNode {
   return (
     <View className="pb-3">
       <RecordHeading
-        overline={joinCaption(contract.unitCode, `${formatDecimal(contract.areaM2)} m²`)}
+        overline={joinCaption(contract.unitCode, formatArea(contract.areaM2))}
         title={contract.partnerName}
         statuses={[
           { label: joinCaption(label, describeTerm(contract, getCenterToday(timezone))), tone },

@@ -6,6 +6,7 @@ import type { AppForm } from "@/components/form/use-app-form"
 import { Section } from "@/components/ui/section"
 import { partnerOptions } from "@/features/partners/partner-options"
 import { premisesOptions } from "@/features/premises/premises-options"
+import { toSelectOption } from "@/lib/options"
 import type { ContractFormOutput, ContractFormValues } from "./contract-form"
 import { DocumentsField } from "./documents-field"
 
@@ -13,12 +14,9 @@ type SectionProps = { form: AppForm<ContractFormValues, ContractFormOutput> }
 
 export function TenancyFields({ form: { control, getValues, setValue } }: SectionProps): ReactNode {
   function suggestOccupant(premises: Premises | null): void {
-    if (getValues("partnerId") || !premises?.partnerId || !premises.partnerName) return
-    setValue(
-      "partnerId",
-      { id: premises.partnerId, label: premises.partnerName },
-      { shouldDirty: true, shouldValidate: true },
-    )
+    const occupant = premises && toSelectOption(premises.partnerId, premises.partnerName)
+    if (!occupant || getValues("partnerId")) return
+    setValue("partnerId", occupant, { shouldDirty: true, shouldValidate: true })
   }
 
   return (

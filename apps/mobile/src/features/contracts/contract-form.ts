@@ -8,6 +8,7 @@ import { toDecimalInput } from "@/lib/decimal"
 import {
   createDecimalSchema,
   createIntegerSchema,
+  createOptionalDecimalSchema,
   createSelectionSchema,
   createTextSchema,
 } from "@/lib/field-schemas"
@@ -20,10 +21,7 @@ const MAX_DECIMAL_PLACES = 4
 const CURRENCY_MESSAGE = "Enter a currency code, like USD, EUR or MXN."
 
 const amountSchema = createDecimalSchema(MAX_DECIMAL_PLACES)
-const optionalAmountSchema = z
-  .string()
-  .transform((text) => text.trim() || "0")
-  .pipe(amountSchema)
+const optionalAmountSchema = createOptionalDecimalSchema(MAX_DECIMAL_PLACES)
 
 export const contractSchema = z
   .object({

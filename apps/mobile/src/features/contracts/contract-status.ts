@@ -1,4 +1,4 @@
-// Words for the status and days left that the server derives.
+// Labels for `status` and `daysLeft`, which the server derives.
 import type { Contract, ContractStatus, RetrofitStatus } from "@/api/schema"
 import type { Tint } from "@/components/ui/tile"
 import { countDaysBetween, formatDate, isSameYear } from "@/lib/dates"
@@ -21,16 +21,7 @@ export const RETROFIT_STATUSES: Record<RetrofitStatus, TintedStatus> = {
   completed: { label: "Completed", tone: "success" },
 }
 
-export function toStatusOptions<Value extends string>(
-  statuses: Record<Value, TintedStatus>,
-): { value: Value; label: string }[] {
-  return (Object.keys(statuses) as Value[]).map((value) => ({
-    value,
-    label: statuses[value].label,
-  }))
-}
-
-/** Returns the words that follow the status, such as "30 days left"; none once terminated. */
+/** Returns the text that follows the status, such as "30 days left"; none once terminated. */
 export function describeTerm(
   { status, daysLeft, startDate, endDate }: Term,
   today: string,

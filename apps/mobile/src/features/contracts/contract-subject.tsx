@@ -1,6 +1,6 @@
 import type { ReactNode } from "react"
 import type { Contract } from "@/api/schema"
-import { FormSubject } from "@/features/tickets/form-subject"
+import { FormSubject } from "@/components/form/form-subject"
 import { formatDate } from "@/lib/dates"
 import { joinCaption } from "@/lib/text"
 

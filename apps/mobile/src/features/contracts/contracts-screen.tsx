@@ -6,17 +6,18 @@ import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
 import { SearchField, useSearch } from "@/components/ui/search-field"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
+import { toChoiceOptions } from "@/lib/options"
 import type { ScreenProps } from "@/lib/routes"
 import { joinCaption } from "@/lib/text"
 import { defineContractListQuery } from "./contract-queries"
 import { ContractRow } from "./contract-row"
-import { CONTRACT_STATUSES, toStatusOptions } from "./contract-status"
+import { CONTRACT_STATUSES } from "./contract-status"
 
 type StatusTab = ContractStatus | "all"
 
 const STATUS_TABS: TabOption<StatusTab>[] = [
   { value: "all", label: "All" },
-  ...toStatusOptions(CONTRACT_STATUSES),
+  ...toChoiceOptions(CONTRACT_STATUSES),
 ]
 
 export function ContractsScreen({ route, navigation }: ScreenProps<"Contracts">): ReactNode {

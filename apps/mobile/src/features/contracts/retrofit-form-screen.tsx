@@ -9,9 +9,10 @@ import { FormRecordLoader, FormScreen } from "@/components/form/form-screen"
 import { TextField } from "@/components/form/text-field"
 import { useAppForm } from "@/components/form/use-app-form"
 import { getCenterToday } from "@/lib/dates"
+import { toChoiceOptions } from "@/lib/options"
 import type { ScreenProps } from "@/lib/routes"
 import { createRetrofit, defineRetrofitQuery, updateRetrofit } from "./contract-queries"
-import { RETROFIT_STATUSES, toStatusOptions } from "./contract-status"
+import { RETROFIT_STATUSES } from "./contract-status"
 import { DocumentsField } from "./documents-field"
 import { getNewRetrofitValues, retrofitSchema, toRetrofitFormValues } from "./retrofit-form"
 
@@ -70,7 +71,7 @@ function RetrofitForm({ contractId, retrofit }: RetrofitFormProps): ReactNode {
         control={control}
         name="status"
         label="Status"
-        options={toStatusOptions(RETROFIT_STATUSES)}
+        options={toChoiceOptions(RETROFIT_STATUSES)}
       />
       <DateTimeField
         control={control}

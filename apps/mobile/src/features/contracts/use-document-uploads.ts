@@ -13,7 +13,7 @@ export const MAX_DOCUMENT_MEGABYTES = 20
 /** The statuses with which the server refuses the file itself, so that a retry cannot succeed. */
 const REFUSED_FILE_STATUSES = [400, 413, 415]
 
-export type DocumentUploads = {
+type DocumentUploads = {
   addDocuments: () => Promise<void>
   uploadDocument: (id: string) => Promise<void>
   removeDocument: (id: string) => void

@@ -26,7 +26,7 @@ export function EventMonthView(): ReactNode {
   const monthQuery = useMonthEvents(month)
   const upcomingQuery = usePagedQuery(defineEventListQuery({ ended: false }))
 
-  function getListing(): { title: string; emptyTitle: string; query: PagedQueryState<Event> } {
+  function getListSection(): { title: string; emptyTitle: string; query: PagedQueryState<Event> } {
     if (selectedDate) {
       const data = monthQuery.data?.filter((event) =>
         containsDate(getEventDates(event, timezone), selectedDate),
@@ -46,10 +46,10 @@ export function EventMonthView(): ReactNode {
     }
   }
 
-  const { title, ...listing } = getListing()
+  const { title, ...listProps } = getListSection()
   return (
     <EventList
-      {...listing}
+      {...listProps}
       date={selectedDate}
       header={
         <>

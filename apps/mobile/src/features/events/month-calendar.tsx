@@ -19,8 +19,8 @@ type DayProps = {
 }
 
 function Day({ date, eventCount, isHighlighted, isToday, onPress }: DayProps): ReactNode {
-  const restingTone = isToday ? "primary" : "default"
-  const restingBackground = isToday ? "bg-primary-surface" : "bg-background"
+  const baseTone = isToday ? "primary" : "default"
+  const baseBackground = isToday ? "bg-primary-surface" : "bg-background"
   return (
     <Pressable
       role="button"
@@ -32,11 +32,11 @@ function Day({ date, eventCount, isHighlighted, isToday, onPress }: DayProps): R
       <View
         className={cx(
           "h-[37px] w-[37px] items-center justify-center rounded-full",
-          isHighlighted ? "bg-primary" : restingBackground,
+          isHighlighted ? "bg-primary" : baseBackground,
         )}
       >
         <Text
-          tone={isHighlighted ? "onPrimary" : restingTone}
+          tone={isHighlighted ? "onPrimary" : baseTone}
           maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
         >
           {formatDate(date, "day")}

@@ -2,16 +2,18 @@ import { z } from "zod"
 import { INPUT_LIMITS } from "@/api/input-limits.gen"
 import type { InventoryItem, MovementType } from "@/api/schema"
 import { toDecimalInput } from "@/lib/decimal"
-import { createDecimalSchema, createSelectionSchema, createTextSchema } from "@/lib/field-schemas"
+import {
+  createDecimalSchema,
+  createOptionalDecimalSchema,
+  createSelectionSchema,
+  createTextSchema,
+} from "@/lib/field-schemas"
 import { QUANTITY_SCALE } from "./stock"
 
 const ITEM_LIMITS = INPUT_LIMITS.InventoryItemInput
 
 export const quantitySchema = createDecimalSchema(QUANTITY_SCALE)
-const optionalQuantitySchema = z
-  .string()
-  .transform((text) => text.trim() || "0")
-  .pipe(quantitySchema)
+const optionalQuantitySchema = createOptionalDecimalSchema(QUANTITY_SCALE)
 
 export const movementSchema = z.object({
   itemId: createSelectionSchema("Choose the item."),

@@ -9,7 +9,7 @@ import type {
 } from "@/api/schema"
 import type { ApiCall } from "@/api/transport"
 
-export type ItemFilter = operations["listInventoryItems"]["parameters"]["query"]
+export type ItemFilter = NonNullable<operations["listInventoryItems"]["parameters"]["query"]>
 
 export function defineItemListQuery(filter: ItemFilter): PagedQueryDefinition<InventoryItem> {
   return {

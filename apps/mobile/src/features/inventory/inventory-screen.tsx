@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from "react"
-import { usePagedQuery } from "@/api/queries"
 import { useCurrentUser } from "@/api/session-context"
 import { IconButton } from "@/components/ui/button"
 import type { EmptyStateProps } from "@/components/ui/empty-state"
@@ -7,9 +6,11 @@ import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
 import { SearchField, useSearch } from "@/components/ui/search-field"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
+import { useFilteredList } from "@/components/ui/use-filtered-list"
 import type { ScreenProps } from "@/lib/routes"
 import { defineItemListQuery, type ItemFilter } from "./inventory-queries"
 import { ItemRow } from "./item-row"
+import { matchesItemFilter } from "./stock"
 
 type InventoryTab = "all" | "low" | "archived"
 
@@ -52,7 +53,10 @@ export function InventoryScreen({ route, navigation }: ScreenProps<"Inventory">)
   const isAdmin = useCurrentUser().role === "admin"
   const [tab, setTab] = useState<InventoryTab>(route.params?.lowStock ? "low" : "all")
   const search = useSearch()
-  const query = usePagedQuery(defineItemListQuery({ ...FILTERS[tab], q: search.term }))
+  const filter = { ...FILTERS[tab], q: search.term }
+  const query = useFilteredList(defineItemListQuery(filter), defineItemListQuery({}), (item) =>
+    matchesItemFilter(item, filter),
+  )
   const openForm = (): void => navigation.navigate("InventoryItemForm")
   const action = isAdmin && tab === "all" ? { label: "New item", onPress: openForm } : undefined
   return (

@@ -1,7 +1,7 @@
 import { createItem, getItemQuantity } from "@test/inventory-fixtures"
-import { createClient, renderApp, setServerReachable } from "@test/render-app"
+import { createClient, dropPostResponses, renderApp, setServerReachable } from "@test/render-app"
 import { expectText, fillField, pressButton, selectChoice, selectOption } from "@test/user-actions"
-import { screen } from "@testing-library/react-native"
+import { screen, waitForElementToBeRemoved } from "@testing-library/react-native"
 
 async function fillIssueOfOne() {
   const admin = await createClient("admin")
@@ -11,15 +11,6 @@ async function fillIssueOfOne() {
   await fillField("Quantity", "1")
   await fillField("Reason", "Fire door")
   return { admin, item }
-}
-
-/** Lets requests reach the server and fails their responses. */
-function dropResponses() {
-  const sendRequest = globalThis.fetch
-  globalThis.fetch = async (input, init) => {
-    await sendRequest(input, init)
-    throw new TypeError("fetch failed")
-  }
 }
 
 test("Home's count opens the low items", async () => {
@@ -42,7 +33,7 @@ test("a saved movement appears in the history with its author and balance", asyn
 
 test("saving again after a lost response records one movement", async () => {
   const { admin, item } = await fillIssueOfOne()
-  dropResponses()
+  dropPostResponses("/movements")
   await pressButton("Save movement")
   await expectText(/needs connection/)
   setServerReachable(true)
@@ -51,6 +42,33 @@ test("saving again after a lost response records one movement", async () => {
 
   await expectText("Issue recorded")
   expect(await getItemQuantity(admin, item.id)).toBe("2")
+})
+
+test("saving edited values after a lost response records no second movement", async () => {
+  const { admin, item } = await fillIssueOfOne()
+  dropPostResponses("/movements")
+  await pressButton("Save movement")
+  await expectText(/needs connection/)
+
+  setServerReachable(true)
+  await fillField("Reason", "Fire door, level 2")
+  await pressButton("Save movement")
+
+  await expectText(/already sent with different details/)
+  expect(await getItemQuantity(admin, item.id)).toBe("2")
+})
+
+test("a listed item can be searched for and read offline", async () => {
+  await renderApp("employee1", "/inventory")
+  await expectText("Ceiling tile")
+  setServerReachable(false)
+
+  await fillField("Search name, SKU or location", "floor cleaner")
+  await waitForElementToBeRemoved(() => screen.queryByText("Ceiling tile"))
+  await pressButton("Floor cleaner")
+
+  await expectText("62.5")
+  await expectText(/^Offline/)
 })
 
 test("a movement from Create previews the picked item's resulting quantity", async () => {

@@ -16,7 +16,6 @@ export function RestoreItemButton({ item: { id, version } }: ItemProps): ReactNo
   return (
     <Button
       label="Restore item"
-      variant="secondary"
       isBusy={isPending}
       onPress={() => runAction({ itemId: id, version, archived: false })}
     />
@@ -25,7 +24,7 @@ export function RestoreItemButton({ item: { id, version } }: ItemProps): ReactNo
 
 export function ItemAdminMenu({ item: { id, name, archived, version } }: ItemProps): ReactNode {
   const { navigate } = useNavigation()
-  const confirmation = useDisclosure()
+  const archivingSheet = useDisclosure()
   const { runAction } = useApiAction(updateItem, "Item archived")
   return (
     <>
@@ -41,12 +40,12 @@ export function ItemAdminMenu({ item: { id, name, archived, version } }: ItemPro
             label: "Archive",
             caption: "For items you no longer stock",
             isDestructive: true,
-            onPress: confirmation.open,
+            onPress: archivingSheet.open,
           },
         ]}
       />
       <ConfirmSheet
-        disclosure={confirmation}
+        disclosure={archivingSheet}
         title="Archive this item?"
         message="It leaves the list and takes no more movements. Its history stays, and you can restore it."
         confirmLabel="Archive item"

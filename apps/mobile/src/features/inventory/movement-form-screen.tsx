@@ -1,57 +1,51 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useApiMutation, useRecordCache, useRecordQuery } from "@/api/queries"
-import type { InventoryItem, MovementType } from "@/api/schema"
+import type { InventoryItem } from "@/api/schema"
 import { ChipField } from "@/components/form/chip-field"
 import { FormRecordLoader, FormScreen } from "@/components/form/form-screen"
+import { FormSubject } from "@/components/form/form-subject"
 import { SelectField } from "@/components/form/select-field"
 import { TextField } from "@/components/form/text-field"
 import { useAppForm } from "@/components/form/use-app-form"
-import { FormSubject } from "@/features/tickets/form-subject"
+import { toChoiceOptions } from "@/lib/options"
 import type { ScreenProps } from "@/lib/routes"
 import { joinCaption } from "@/lib/text"
+import { useIdempotencyKey } from "@/lib/use-idempotency-key"
 import { BalancePreview } from "./balance-preview"
 import { movementSchema } from "./inventory-forms"
 import { createMovement, defineItemQuery } from "./inventory-queries"
 import { itemOptions } from "./item-options"
 import { MOVEMENT_TYPES } from "./stock"
-import { useIdempotencyKeys } from "./use-idempotency-keys"
 
 const TITLE = "Stock movement"
-const TYPE_OPTIONS = Object.entries(MOVEMENT_TYPES).map(([value, { label, icon }]) => ({
-  value,
-  label,
-  icon,
-}))
+const TYPE_OPTIONS = toChoiceOptions(MOVEMENT_TYPES)
 
 export function MovementFormScreen({ route }: ScreenProps<"StockMovementForm">): ReactNode {
-  const { itemId, type = "issue" } = route.params ?? {}
-  if (!itemId) return <MovementForm initialType={type} />
+  const itemId = route.params?.itemId
+  if (!itemId) return <MovementForm />
   return (
     <FormRecordLoader title={TITLE} definition={defineItemQuery(itemId)}>
-      {(item) => <MovementForm initialType={type} fixedItem={item} />}
+      {(item) => <MovementForm fixedItem={item} />}
     </FormRecordLoader>
   )
 }
 
 /** Without `fixedItem` the form has an item picker. */
-type MovementFormProps = { initialType: MovementType; fixedItem?: InventoryItem }
-
-function MovementForm({ initialType, fixedItem }: MovementFormProps): ReactNode {
+function MovementForm({ fixedItem }: { fixedItem?: InventoryItem }): ReactNode {
   const navigation = useNavigation()
   const creation = useApiMutation(createMovement)
   const cacheRecord = useRecordCache()
-  const getIdempotencyKey = useIdempotencyKeys()
+  const idempotencyKey = useIdempotencyKey()
   const form = useAppForm({
     schema: movementSchema,
     defaultValues: {
       itemId: fixedItem ? itemOptions.toOption(fixedItem) : null,
-      type: initialType,
+      type: "issue",
       quantity: "",
       reason: "",
     },
-    saveValues: (values) =>
-      creation.mutateAsync({ ...values, idempotencyKey: getIdempotencyKey(values) }),
+    saveValues: (values) => creation.mutateAsync({ ...values, idempotencyKey }),
     errorFields: { insufficient_stock: "quantity" },
     confirmation: (movement) => `${MOVEMENT_TYPES[movement.type].label} recorded`,
     onSaved: () => navigation.goBack(),

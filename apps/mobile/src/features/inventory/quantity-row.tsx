@@ -10,7 +10,7 @@ type QuantityRowProps = Omit<ComponentProps<typeof Row>, "status" | "trailing"> 
   note?: Status
 }
 
-/** A row with a quantity over its note at the right, or under the caption where there is no room. */
+/** A row with a quantity over its note at the right, or under the caption in the compact layout. */
 export function QuantityRow({ quantity, note, ...rowProps }: QuantityRowProps): ReactNode {
   const isCompact = useIsCompact()
   if (isCompact) {

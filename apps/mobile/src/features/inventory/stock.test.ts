@@ -1,4 +1,5 @@
-import { calculateBalance, formatChange } from "./stock"
+import type { InventoryItem } from "@/api/schema"
+import { calculateBalance, formatChange, matchesItemFilter } from "./stock"
 
 test.each([
   ["0.1", "receipt", "0.2", "0.3"],
@@ -17,4 +18,15 @@ test.each([
   ["0", "0"],
 ])("the change %s shows as %s", (change, expected) => {
   expect(formatChange(change)).toBe(expected)
+})
+
+test.each([
+  [{}, true],
+  [{ q: "ALMACEN" }, true],
+  [{ q: "tube" }, false],
+  [{ lowStock: true }, false],
+  [{ archived: true }, false],
+])("matchesItemFilter with %j returns %s", (filter, expected) => {
+  const item = { name: "Door closer", location: "Almacén 2", lowStock: false, archived: false }
+  expect(matchesItemFilter(item as InventoryItem, filter)).toBe(expected)
 })

@@ -2,6 +2,8 @@ import type { InventoryItem, MovementType } from "@/api/schema"
 import type { IconName } from "@/components/ui/icon"
 import type { Tint } from "@/components/ui/tile"
 import { formatDecimal } from "@/lib/decimal"
+import { includesText, joinCaption } from "@/lib/text"
+import type { ItemFilter } from "./inventory-queries"
 
 /** The decimal places of the API's Decimal schema. */
 export const QUANTITY_SCALE = 6
@@ -79,4 +81,14 @@ export function calculateBalance(
   const change = type === "receipt" ? toScaledInteger(quantity) : -toScaledInteger(quantity)
   const balance = toScaledInteger(currentQuantity) + change
   return balance < 0 ? null : fromScaledInteger(balance)
+}
+
+/** Applies a list's filter on the phone, to cached items. */
+export function matchesItemFilter(
+  item: InventoryItem,
+  { lowStock, archived = false, q = "" }: ItemFilter,
+): boolean {
+  if (item.archived !== archived) return false
+  if (lowStock && !item.lowStock) return false
+  return includesText(joinCaption(item.name, item.sku, item.location), q)
 }

@@ -24,7 +24,7 @@ export function PartnerScreen({ route, navigation }: ScreenProps<"Partner">): Re
   const moveInSheet = useDisclosure()
   const openInviteForm = (): void => navigation.navigate("PartnerUserForm", { partnerId })
 
-  function renderNextStep(partner: Partner): ReactNode {
+  function renderFooter(partner: Partner): ReactNode {
     if (!isAdmin) return null
     if (partner.archived) return <RestorePartnerButton partner={partner} />
     if (partner.unitCodes.length === 0)
@@ -41,7 +41,7 @@ export function PartnerScreen({ route, navigation }: ScreenProps<"Partner">): Re
       title="Partner"
       query={query}
       renderActions={(partner) => isAdmin && <PartnerAdminMenu partner={partner} />}
-      renderFooter={renderNextStep}
+      renderFooter={renderFooter}
     >
       {(partner) => (
         <>

@@ -14,7 +14,7 @@ import { describePremises } from "@/features/premises/premises-format"
 import { definePremisesListQuery, updatePremises } from "@/features/premises/premises-queries"
 import { PremisesRow } from "@/features/premises/premises-row"
 
-/** The units that a partner occupies. Their codes stand in until the details have loaded. */
+/** The units that a partner occupies. Until the query has loaded, rows show only `unitCodes`. */
 export function PartnerUnits({
   partner,
   onMoveIn,

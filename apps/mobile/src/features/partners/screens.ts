@@ -6,7 +6,7 @@ import { PartnersScreen } from "./partners-screen"
 
 export const partnerScreens: ScreenDefinition[] = [
   { name: "Partners", component: PartnersScreen, roles: ["admin"] },
-  { name: "Partner", component: PartnerScreen },
+  { name: "Partner", component: PartnerScreen, roles: ["admin", "employee"] },
   { name: "PartnerForm", component: PartnerFormScreen, isForm: true, roles: ["admin"] },
   { name: "PartnerUserForm", component: PartnerUserFormScreen, isForm: true, roles: ["admin"] },
 ]

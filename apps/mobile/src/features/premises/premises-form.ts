@@ -3,6 +3,7 @@ import { INPUT_LIMITS } from "@/api/input-limits.gen"
 import type { Premises } from "@/api/schema"
 import { toDecimalInput } from "@/lib/decimal"
 import { createDecimalSchema, createTextSchema, optionalSelectionSchema } from "@/lib/field-schemas"
+import { toSelectOption } from "@/lib/options"
 
 const LIMITS = INPUT_LIMITS.PremisesInput
 const AREA_DECIMAL_PLACES = 2
@@ -29,6 +30,6 @@ export function toPremisesFormValues(premises: Premises): z.input<typeof premise
     floor,
     version,
     areaM2: toDecimalInput(premises.areaM2),
-    partnerId: partnerId && partnerName ? { id: partnerId, label: partnerName } : null,
+    partnerId: toSelectOption(partnerId, partnerName),
   }
 }

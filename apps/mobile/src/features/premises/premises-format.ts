@@ -9,9 +9,13 @@ export function formatFloor(floor: string): string {
   return floor.toLowerCase() === "ground" ? "Ground floor" : floor
 }
 
+export function formatArea(areaM2: number): string {
+  return `${formatDecimal(areaM2)} m²`
+}
+
 /** Describes a unit as "Ground floor · 86 m²". */
 export function describePremises({ floor, areaM2 }: Premises): string {
-  return joinCaption(formatFloor(floor), `${formatDecimal(areaM2)} m²`)
+  return joinCaption(formatFloor(floor), formatArea(areaM2))
 }
 
 export function getPremisesStatus({ archived, partnerId }: Premises): Status {

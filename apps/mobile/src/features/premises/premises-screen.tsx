@@ -55,7 +55,7 @@ function PremisesDetails({ premises }: { premises: Premises }): ReactNode {
   const { navigate } = useNavigation()
   const { role } = useCurrentUser()
   const center = useCurrentCenter()
-  const links = RECORD_LINKS.filter(({ route }) => route !== "Contracts" || role !== "employee")
+  const links = RECORD_LINKS.filter(({ route }) => route !== "Contracts" || role === "admin")
   return (
     <>
       <RecordHeading

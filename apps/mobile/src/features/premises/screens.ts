@@ -5,6 +5,6 @@ import { PremisesScreen } from "./premises-screen"
 
 export const premisesScreens: ScreenDefinition[] = [
   { name: "PremisesList", component: PremisesListScreen, roles: ["admin"] },
-  { name: "Premises", component: PremisesScreen },
+  { name: "Premises", component: PremisesScreen, roles: ["admin", "employee"] },
   { name: "PremisesForm", component: PremisesFormScreen, isForm: true, roles: ["admin"] },
 ]

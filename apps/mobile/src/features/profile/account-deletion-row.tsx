@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { useCurrentCenter, useCurrentUser } from "@/api/session-context"
+import { useWriteWithUserReload } from "@/api/user-reload"
 import { TextButton } from "@/components/ui/button"
 import { ConfirmSheet } from "@/components/ui/confirm-sheet"
 import { Chevron, Row } from "@/components/ui/row"
@@ -8,7 +9,6 @@ import { useApiAction } from "@/components/ui/use-api-action"
 import { formatDateTime } from "@/lib/dates"
 import { useDisclosure } from "@/lib/use-disclosure"
 import { requestDeletion, withdrawDeletion } from "./profile-queries"
-import { useWriteWithUserReload } from "./user-reload"
 
 /** Requests the deletion of the own account, or shows the pending request. */
 export function AccountDeletionRow(): ReactNode {

@@ -3,13 +3,13 @@ import { z } from "zod"
 import { INPUT_LIMITS } from "@/api/input-limits.gen"
 import { useApiMutation } from "@/api/queries"
 import { useCurrentUser } from "@/api/session-context"
+import { useWriteWithUserReload } from "@/api/user-reload"
 import { FormScreen } from "@/components/form/form-screen"
 import { TextField } from "@/components/form/text-field"
 import { useAppForm } from "@/components/form/use-app-form"
 import { createTextSchema } from "@/lib/field-schemas"
 import type { ScreenProps } from "@/lib/routes"
 import { updateProfile } from "./profile-queries"
-import { useWriteWithUserReload } from "./user-reload"
 
 const profileSchema = z.object({
   displayName: createTextSchema(INPUT_LIMITS.AccountInput.displayName, "Enter your name."),

@@ -1,24 +1,19 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { focusManager } from "@tanstack/react-query"
-import { getCredentials, type TestClient } from "@test/api-server"
+import { getCredentials } from "@test/api-server"
 import { createFakeTokenStorage } from "@test/fake-adapters"
 import { createFakePhotoStorage } from "@test/fake-photos"
 import { buildTicketWrite, importPhotos, storeWrites } from "@test/queue-fixtures"
-import { createClient, renderApp, restartApp, setServerReachable } from "@test/render-app"
-import { expectText, fillField, pressButton, selectTab } from "@test/user-actions"
+import {
+  createClient,
+  dropPostResponses,
+  renderApp,
+  restartApp,
+  setServerReachable,
+} from "@test/render-app"
+import { createTask, getTask, getTicket, searchTickets } from "@test/ticket-fixtures"
+import { expectText, fillField, pressButton, selectTab, signIn } from "@test/user-actions"
 import { screen, waitFor } from "@testing-library/react-native"
-
-async function findTickets({ api, path }: TestClient, q: string) {
-  const { data } = await api.GET("/centers/{centerId}/tickets", { params: { path, query: { q } } })
-  return data.items
-}
-
-async function signIn(accountName: string) {
-  const { email, password } = getCredentials(accountName)
-  await fillField("E-mail", email)
-  await fillField("Password", password)
-  await pressButton("Sign in")
-}
 
 async function openSyncScreen() {
   await selectTab("More")
@@ -49,10 +44,7 @@ async function queueTwoTicketsWithRefusedRefresh(adapters = {}) {
 /** Opens the Sync screen with an employee's update to a task that is not assigned to them. */
 async function renderRefusedTaskUpdate() {
   const [admin, employee] = await Promise.all([createClient("admin"), createClient("employee1")])
-  const { data: task } = await admin.api.POST("/centers/{centerId}/tasks", {
-    params: { path: admin.path },
-    body: { type: "operational", title: "Check the pump", dueDate: "2099-01-01" },
-  })
+  const task = await createTask(admin, null)
   const photoStorage = createFakePhotoStorage()
   const notes = "Replaced the seal"
   const photos = await importPhotos(photoStorage, 1)
@@ -69,6 +61,16 @@ async function renderRefusedTaskUpdate() {
   await renderApp("employee1", undefined, { photoStorage })
   await pressButton("Review")
   return { admin, employee, task, photoStorage }
+}
+
+/** Stores a ticket of partner1 that the server refuses for its blank title. */
+async function storeRefusedTicket() {
+  const partner = await createClient("partner1")
+  const write = buildTicketWrite("Skylight cracked", {
+    payload: { category: "maintenance", title: " " },
+  })
+  await storeWrites(partner, [write])
+  return { partner, write }
 }
 
 test("a cold start offline shows Home, and its banner opens the waiting changes", async () => {
@@ -93,7 +95,7 @@ test("waiting changes are sent on return to the foreground", async () => {
   focusManager.setFocused(true)
 
   await expectText("Everything is synced")
-  expect(await findTickets(admin, "Skylight")).toHaveLength(2)
+  expect(await searchTickets(admin, "Skylight")).toHaveLength(2)
 })
 
 test("a refused change keeps its text and photos, and shows the reason", async () => {
@@ -115,8 +117,7 @@ test("Retry sends a change whose cause of refusal is gone", async () => {
   await pressButton("Retry")
 
   await expectText("Everything is synced")
-  const { data } = await admin.api.GET("/centers/{centerId}/tasks/{taskId}", { params })
-  expect(data).toMatchObject({
+  expect(await getTask(admin, task.id)).toMatchObject({
     notes: expect.stringContaining("Replaced the seal"),
     photoKeys: [expect.any(String)],
   })
@@ -133,11 +134,7 @@ test("Discard removes the change and its photo files", async () => {
 })
 
 test("the toast of a refused ticket leads to its form, which replaces the entry", async () => {
-  const partner = await createClient("partner1")
-  const write = buildTicketWrite("Skylight cracked", {
-    payload: { category: "maintenance", title: " " },
-  })
-  await storeWrites(partner, [write])
+  const { partner, write } = await storeRefusedTicket()
   await renderApp("partner1")
 
   await pressButton("A change was not sent")
@@ -146,10 +143,22 @@ test("the toast of a refused ticket leads to its form, which replaces the entry"
   await pressButton("Send ticket")
 
   await waitFor(async () =>
-    expect(await findTickets(partner, "Skylight")).toMatchObject([
+    expect(await searchTickets(partner, "Skylight")).toMatchObject([
       { id: write.recordId, title: "Skylight broken" },
     ]),
   )
+})
+
+test("discarding a refused ticket on its own screen returns to the list", async () => {
+  await storeRefusedTicket()
+  await renderApp("partner1", "/tickets")
+  await pressButton("Not sent")
+
+  await pressButton("Discard")
+  await pressButton("Discard change")
+
+  await expectText("Water leak above till")
+  expect(screen.queryByText("Not sent")).toBeNull()
 })
 
 test("a ticket whose response was lost is replayed under a new token without a duplicate", async () => {
@@ -162,25 +171,17 @@ test("a ticket whose response was lost is replayed under a new token without a d
     photos: await importPhotos(adapters.photoStorage, 2),
   })
   await storeWrites(admin, [write])
-  const nodeFetch = globalThis.fetch
-  globalThis.fetch = async (url, init) => {
-    const response = await nodeFetch(url, init)
-    if (init.method === "POST" && String(url).endsWith("/tickets"))
-      throw new TypeError("response lost")
-    return response
-  }
+  dropPostResponses("/tickets")
   await renderApp("admin", "/sync", adapters)
-  await waitFor(async () => expect(await findTickets(admin, "Skylight")).toHaveLength(1))
+  await waitFor(async () => expect(await searchTickets(admin, "Skylight")).toHaveLength(1))
   await adapters.tokenStorage.writeTokens((await createClient("admin")).tokens)
 
   setServerReachable(true)
   restartApp("/sync")
 
   await expectText("Everything is synced")
-  const { data: ticket } = await admin.api.GET("/centers/{centerId}/tickets/{ticketId}", {
-    params: { path: { ...admin.path, ticketId: write.recordId } },
-  })
-  expect(await findTickets(admin, "Skylight")).toHaveLength(1)
+  const ticket = await getTicket(admin, write.recordId)
+  expect(await searchTickets(admin, "Skylight")).toHaveLength(1)
   expect(ticket.photoKeys).toHaveLength(2)
   expect(ticket.timeline).toHaveLength(1)
 })
@@ -188,21 +189,21 @@ test("a ticket whose response was lost is replayed under a new token without a d
 test("after a refused refresh the same user's sign-in sends both queued tickets once", async () => {
   const admin = await queueTwoTicketsWithRefusedRefresh()
 
-  await signIn("admin")
+  await signIn(getCredentials("admin"))
   await openSyncScreen()
 
   await expectText("Everything is synced")
-  expect(await findTickets(admin, "Skylight")).toHaveLength(2)
+  expect(await searchTickets(admin, "Skylight")).toHaveLength(2)
 })
 
 test("after a refused refresh another user neither sees nor sends the queued tickets", async () => {
   const admin = await queueTwoTicketsWithRefusedRefresh()
 
-  await signIn("employee1")
+  await signIn(getCredentials("employee1"))
   await openSyncScreen()
 
   await expectText("Everything is synced")
-  expect(await findTickets(admin, "Skylight")).toEqual([])
+  expect(await searchTickets(admin, "Skylight")).toEqual([])
 })
 
 test("a forced sign-out clears the cache and the downloads", async () => {

@@ -4,12 +4,13 @@ import { View } from "react-native"
 import type { TaskTicket } from "@/api/schema"
 import { useCurrentCenter } from "@/api/session-context"
 import { PhotoStrip } from "@/components/photos/photo-strip"
+import { getPriorityStatus } from "@/components/ui/priority"
 import { Row } from "@/components/ui/row"
 import { RecordHeading, Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { IconTile, InitialsTile } from "@/components/ui/tile"
+import { formatFloor } from "@/features/premises/premises-format"
 import { EntryActions } from "@/features/sync/entry-actions"
-import { getPriorityStatus } from "@/features/tickets/priority"
 import { formatTicketNumber } from "@/features/tickets/ticket-view"
 import { formatDate, formatDateTime, isSameYear, toCenterDate } from "@/lib/dates"
 import { joinCaption } from "@/lib/text"
@@ -38,7 +39,7 @@ export function TaskDetails({ task, canUpdate }: TaskDetailsProps): ReactNode {
           {description}
         </Text>
       )}
-      <TaskFacts task={task} />
+      <TaskAttributeRows task={task} />
       {ticket && <SourceTicket ticket={ticket} />}
       <TaskNotes task={task} canUpdate={canUpdate && task.status !== "cancelled"} />
     </>
@@ -65,7 +66,7 @@ function BlockedUpdate({ entry }: { entry: TaskUpdateEntry }): ReactNode {
   )
 }
 
-function TaskFacts({ task }: { task: TaskView }): ReactNode {
+function TaskAttributeRows({ task }: { task: TaskView }): ReactNode {
   const { timezone, employeeId } = useCurrentCenter()
   const today = toCenterDate(useNow(), timezone)
   const { ticket, dueDate, assigneeName, completedAt } = task
@@ -92,7 +93,7 @@ function TaskFacts({ task }: { task: TaskView }): ReactNode {
       {ticket?.unitCode && (
         <Row
           leading={<IconTile icon="location-outline" />}
-          title={joinCaption(ticket.unitCode, ticket.floor)}
+          title={joinCaption(ticket.unitCode, ticket.floor && formatFloor(ticket.floor))}
           caption={ticket.partnerName}
         />
       )}

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
-import { randomUUID } from "expo-crypto"
-import { type ReactNode, useState } from "react"
+import type { ReactNode } from "react"
 import { useApiMutation, useRecordCache } from "@/api/queries"
 import type { Task, Ticket } from "@/api/schema"
 import { useCurrentCenter } from "@/api/session-context"
@@ -10,17 +9,19 @@ import { FormRecordLoader, FormScreen } from "@/components/form/form-screen"
 import { SelectField } from "@/components/form/select-field"
 import { TextField } from "@/components/form/text-field"
 import { useAppForm } from "@/components/form/use-app-form"
+import { PRIORITY_OPTIONS } from "@/components/ui/priority"
 import { assigneeOptions } from "@/features/employees/employee-options"
-import { TicketSubject } from "@/features/tickets/form-subject"
-import { PRIORITY_OPTIONS } from "@/features/tickets/priority"
 import { defineTicketQuery } from "@/features/tickets/ticket-queries"
+import { TicketSubject } from "@/features/tickets/ticket-subject"
 import { getCenterToday } from "@/lib/dates"
+import { toChoiceOptions } from "@/lib/options"
 import type { ScreenProps } from "@/lib/routes"
+import { useIdempotencyKey } from "@/lib/use-idempotency-key"
 import { getNewTaskValues, type TaskFormValues, taskSchema, toTaskFormValues } from "./task-form"
 import { createTask, defineTaskQuery, updateTask } from "./task-queries"
 import { TASK_TYPES } from "./task-status"
 
-const TYPE_OPTIONS = Object.entries(TASK_TYPES).map(([value, type]) => ({ value, ...type }))
+const TYPE_OPTIONS = toChoiceOptions(TASK_TYPES)
 
 export function TaskFormScreen({ route }: ScreenProps<"TaskForm">): ReactNode {
   const { taskId, ticketId, ...source } = route.params ?? {}
@@ -57,7 +58,7 @@ function TaskForm({ defaultValues, taskId, ticket }: TaskFormProps): ReactNode {
   const cacheRecord = useRecordCache()
   const creation = useApiMutation(createTask)
   const update = useApiMutation(updateTask)
-  const [idempotencyKey] = useState(() => randomUUID())
+  const idempotencyKey = useIdempotencyKey()
   const form = useAppForm({
     schema: taskSchema,
     defaultValues,

@@ -3,6 +3,7 @@ import { INPUT_LIMITS } from "@/api/input-limits.gen"
 import type { Priority, Task, TaskType, Ticket } from "@/api/schema"
 import { addCalendarDays } from "@/lib/dates"
 import { createTextSchema, optionalSelectionSchema } from "@/lib/field-schemas"
+import { toSelectOption } from "@/lib/options"
 
 const LIMITS = INPUT_LIMITS.TaskInput
 
@@ -40,8 +41,6 @@ export function getNewTaskValues(
 
 export function toTaskFormValues(task: Task): TaskFormValues {
   const { title, description, priority, type, dueDate, version } = task
-  const assignee = task.assigneeEmployeeId
-    ? { id: task.assigneeEmployeeId, label: task.assigneeName ?? "" }
-    : null
+  const assignee = toSelectOption(task.assigneeEmployeeId, task.assigneeName)
   return { title, description, priority, type, dueDate, version, assigneeEmployeeId: assignee }
 }

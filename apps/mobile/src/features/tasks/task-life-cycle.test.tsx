@@ -1,3 +1,4 @@
+import { findUnitChecklist } from "@test/checklist-fixtures"
 import { addPhotos } from "@test/photo-actions"
 import { createClient, renderApp, setServerReachable } from "@test/render-app"
 import { cancelTask, createTask, createTicket, getTask, getTicket } from "@test/ticket-fixtures"
@@ -106,4 +107,23 @@ test("a filter that was never opened lists its tasks offline", async () => {
   await expectText(/^Offline/)
   await expectText("Replace the tile outside B-2")
   expect(screen.queryByText("Read the water meters")).toBeNull()
+})
+
+test("a task names the floor of its ticket's unit", async () => {
+  await openTask("employee1")
+
+  await expectText("A-12 · Ground floor")
+})
+
+test("a task created from a not-passed point keeps its label and observation", async () => {
+  const { id } = await findUnitChecklist(await createClient("admin"), "A-12")
+  await renderApp("admin", `/checklists/${id}`)
+
+  await pressButton(/^Create task: Floor/)
+  await screen.findByLabelText("Title")
+  await pressButton("Create task")
+
+  await expectText("Nobody has this task")
+  await expectText("A-12: Floor is level, with no broken tiles")
+  await expectText("One cracked tile just inside the stockroom door.")
 })

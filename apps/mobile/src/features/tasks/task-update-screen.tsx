@@ -3,13 +3,13 @@ import { type ReactNode, useState } from "react"
 import { z } from "zod"
 import { INPUT_LIMITS } from "@/api/input-limits.gen"
 import { FormRecordLoader, FormScreen } from "@/components/form/form-screen"
+import { FormSubject } from "@/components/form/form-subject"
 import { SwitchField } from "@/components/form/switch-field"
 import { TextField } from "@/components/form/text-field"
 import { useAppForm } from "@/components/form/use-app-form"
+import { useQueueConfirmation } from "@/components/form/use-queue-confirmation"
 import { PhotoField } from "@/components/photos/photo-field"
 import { Text } from "@/components/ui/text"
-import { FormSubject } from "@/features/tickets/form-subject"
-import { useQueueConfirmation } from "@/features/tickets/use-queue-confirmation"
 import { createTextSchema } from "@/lib/field-schemas"
 import type { ScreenProps } from "@/lib/routes"
 import { joinCaption } from "@/lib/text"
@@ -81,7 +81,7 @@ function TaskUpdateForm({ initialTask }: { initialTask: TaskView }): ReactNode {
           This task already has its {LIMITS.photoKeys.maxItems} photos.
         </Text>
       )}
-      {isTaskOpen(task) && (
+      {isTaskOpen(task) && task.assigneeEmployeeId !== null && (
         <SwitchField
           control={control}
           name="isDone"

@@ -5,11 +5,11 @@ import { useCurrentUser } from "@/api/session-context"
 import { FormScreen } from "@/components/form/form-screen"
 import { TextField } from "@/components/form/text-field"
 import { useAppForm } from "@/components/form/use-app-form"
+import { useQueueConfirmation } from "@/components/form/use-queue-confirmation"
 import { createTextSchema } from "@/lib/field-schemas"
 import type { ScreenProps } from "@/lib/routes"
 import { useEnqueue } from "@/offline/use-queue"
-import { TicketSubject } from "./form-subject"
-import { useQueueConfirmation } from "./use-queue-confirmation"
+import { TicketSubject } from "./ticket-subject"
 import { useTicket } from "./use-ticket"
 
 const commentSchema = z.object({

@@ -7,11 +7,12 @@ import { FormScreen } from "@/components/form/form-screen"
 import { SelectField } from "@/components/form/select-field"
 import { TextField } from "@/components/form/text-field"
 import { useAppForm } from "@/components/form/use-app-form"
+import { useQueueConfirmation } from "@/components/form/use-queue-confirmation"
 import { PhotoField } from "@/components/photos/photo-field"
+import { PRIORITY_OPTIONS } from "@/components/ui/priority"
 import { premisesOptions } from "@/features/premises/premises-options"
 import type { ScreenProps } from "@/lib/routes"
 import { useEnqueue, useMutationQueue, useQueueEntries } from "@/offline/use-queue"
-import { PRIORITY_OPTIONS } from "./priority"
 import {
   NEW_TICKET_VALUES,
   partnerTicketSchema,
@@ -20,7 +21,6 @@ import {
   toTicketWrite,
 } from "./ticket-form"
 import { CATEGORY_OPTIONS } from "./ticket-labels"
-import { useQueueConfirmation } from "./use-queue-confirmation"
 
 /** Queues a new ticket, or with `queueEntryId` corrects one that the server refused. */
 export function TicketFormScreen({ route, navigation }: ScreenProps<"TicketForm">): ReactNode {

@@ -1,7 +1,7 @@
 import type { TicketCategory, TicketStatus } from "@/api/schema"
-import type { ChipOption } from "@/components/ui/chips"
 import type { IconName } from "@/components/ui/icon"
 import type { Status } from "@/components/ui/text"
+import { toChoiceOptions } from "@/lib/options"
 
 export const CATEGORIES: Record<TicketCategory, { label: string; icon: IconName }> = {
   maintenance: { label: "Maintenance", icon: "build-outline" },
@@ -11,9 +11,7 @@ export const CATEGORIES: Record<TicketCategory, { label: string; icon: IconName 
   other: { label: "Other", icon: "help-buoy-outline" },
 }
 
-export const CATEGORY_OPTIONS: ChipOption<TicketCategory>[] = Object.entries(CATEGORIES).map(
-  ([value, category]) => ({ value: value as TicketCategory, ...category }),
-)
+export const CATEGORY_OPTIONS = toChoiceOptions(CATEGORIES)
 
 export const TICKET_STATUSES: Record<TicketStatus, Status> = {
   new: { label: "New", tone: "primary" },

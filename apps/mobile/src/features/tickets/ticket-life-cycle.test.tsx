@@ -93,3 +93,13 @@ test("a comment on a queued ticket is sent after the ticket", async () => {
   const [{ id }] = await searchTickets(admin, "Sump pump alarm")
   expect((await getTicket(admin, id)).comments).toMatchObject([{ text: "The float is stuck." }])
 })
+
+test("an employee reads the store's contact from its ticket, without actions", async () => {
+  const ticket = await createTicket(await createClient("partner1"))
+  await renderApp("employee1", `/tickets/${ticket.id}`)
+
+  await pressButton("Fern Books")
+
+  await expectText("+52 55 5550 0201")
+  expect(screen.queryByText(/^(Edit|Move in|Invite|Tax ID.*)$/)).toBeNull()
+})

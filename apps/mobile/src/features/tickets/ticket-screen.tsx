@@ -5,12 +5,13 @@ import { useRecordQuery } from "@/api/queries"
 import { useCurrentUser } from "@/api/session-context"
 import { PhotoStrip } from "@/components/photos/photo-strip"
 import { Button } from "@/components/ui/button"
+import { getPriorityStatus } from "@/components/ui/priority"
 import { RecordScreen } from "@/components/ui/record-screen"
 import { Chevron, Row } from "@/components/ui/row"
 import { RecordHeading, Section } from "@/components/ui/section"
 import { Skeleton } from "@/components/ui/skeleton"
 import { Text } from "@/components/ui/text"
-import { IconTile } from "@/components/ui/tile"
+import { IconTile, InitialsTile } from "@/components/ui/tile"
 import { EntryActions } from "@/features/sync/entry-actions"
 import { defineTaskQuery } from "@/features/tasks/task-queries"
 import { TaskRow } from "@/features/tasks/task-row"
@@ -18,7 +19,6 @@ import type { ScreenProps } from "@/lib/routes"
 import { joinCaption } from "@/lib/text"
 import { toStoredPhotos } from "@/offline/photo"
 import { hasFailed } from "@/offline/queue-entry"
-import { getPriorityStatus } from "./priority"
 import { ResolvedTicketButtons, TicketHeaderActions } from "./ticket-actions"
 import { TicketComments } from "./ticket-comments"
 import { CATEGORIES } from "./ticket-labels"
@@ -71,6 +71,7 @@ export function TicketScreen({ route, navigation }: ScreenProps<"Ticket">): Reac
               <TimelineFallback error={query.error} />
             )}
           </Section>
+          {role !== "partner" && <LinkedPartner ticket={ticket} />}
           <TicketComments ticket={ticket} />
         </>
       )}
@@ -117,6 +118,22 @@ function LinkedTask({ taskId }: { taskId: string }): ReactNode {
           onPress={() => navigate("Task", { taskId })}
         />
       )}
+    </Section>
+  )
+}
+
+function LinkedPartner({ ticket: { partnerId, partnerName } }: { ticket: TicketView }): ReactNode {
+  const { navigate } = useNavigation()
+  if (!partnerId || !partnerName) return null
+  return (
+    <Section title="Store">
+      <Row
+        leading={<InitialsTile name={partnerName} />}
+        title={partnerName}
+        caption="Contact and units"
+        trailing={<Chevron />}
+        onPress={() => navigate("Partner", { partnerId })}
+      />
     </Section>
   )
 }

@@ -1,5 +1,6 @@
-import type { TicketCounts, TicketStatus, TicketStatusFilter } from "@/api/schema"
+import type { TicketCounts, TicketStatusFilter } from "@/api/schema"
 import type { TabOption } from "@/components/ui/tabs"
+import { toChoiceOptions } from "@/lib/options"
 import { TICKET_STATUSES } from "./ticket-labels"
 
 export type TicketTab = TicketStatusFilter | "all"
@@ -20,10 +21,10 @@ export function getTicketTabs(counts: TicketCounts | undefined): TabOption<Ticke
   return [
     { value: "all", label: "All", count: totalCount },
     { value: "open", label: "Open", count: counts?.open },
-    ...(Object.keys(TICKET_STATUSES) as TicketStatus[]).map((status) => ({
-      value: status,
-      label: TICKET_STATUSES[status].label,
-      count: counts?.[status === "in_progress" ? "inProgress" : status],
+    ...toChoiceOptions(TICKET_STATUSES).map(({ value, label }) => ({
+      value,
+      label,
+      count: counts?.[value === "in_progress" ? "inProgress" : value],
     })),
   ]
 }

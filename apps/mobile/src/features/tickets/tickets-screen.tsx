@@ -9,6 +9,7 @@ import { Screen } from "@/components/ui/screen"
 import { SearchField, useSearch } from "@/components/ui/search-field"
 import { Tabs } from "@/components/ui/tabs"
 import { Text } from "@/components/ui/text"
+import { useFilteredList } from "@/components/ui/use-filtered-list"
 import type { TicketListParams } from "@/lib/routes"
 import { joinCaption } from "@/lib/text"
 import { useListParams } from "@/lib/use-list-params"
@@ -23,7 +24,6 @@ import {
 import { TicketRow } from "./ticket-row"
 import { EMPTY_TITLES, getTicketTabs, type TicketTab } from "./ticket-tabs"
 import { matchesTicketFilter, prependQueuedTickets, type TicketView } from "./ticket-view"
-import { useFilteredList } from "./use-filtered-list"
 import { useQueuedTickets } from "./use-ticket"
 
 export function TicketsScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react"
 import type { Priority } from "@/api/schema"
-import type { ChipOption } from "@/components/ui/chips"
-import { type Status, Text } from "@/components/ui/text"
+import { toChoiceOptions } from "@/lib/options"
+import { type Status, Text } from "./text"
 
 export const PRIORITIES: Record<Priority, Status> = {
   low: { label: "Low", tone: "muted" },
@@ -10,9 +10,7 @@ export const PRIORITIES: Record<Priority, Status> = {
   urgent: { label: "Urgent", tone: "danger" },
 }
 
-export const PRIORITY_OPTIONS: ChipOption<string>[] = Object.entries(PRIORITIES).map(
-  ([value, { label }]) => ({ value, label }),
-)
+export const PRIORITY_OPTIONS = toChoiceOptions(PRIORITIES)
 
 /** Returns the priority as a record's heading shows it. */
 export function getPriorityStatus(priority: Priority): Status {

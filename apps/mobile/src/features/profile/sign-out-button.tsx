@@ -8,7 +8,7 @@ import { useDisclosure } from "@/lib/use-disclosure"
 import { useQueueContents } from "@/offline/use-queue"
 
 /** Signs out at once, or after a confirmation when changes are unsent. */
-export function SignOutButton({ className }: { className?: string }): ReactNode {
+export function SignOutButton(): ReactNode {
   const session = useSession()
   const { showError } = useToaster()
   const unsentCount = useQueueContents().entries.length
@@ -20,7 +20,6 @@ export function SignOutButton({ className }: { className?: string }): ReactNode 
         label="Sign out"
         icon="log-out-outline"
         variant="secondary"
-        className={className}
         onPress={unsentCount > 0 ? disclosure.open : signOut}
       />
       <ConfirmSheet

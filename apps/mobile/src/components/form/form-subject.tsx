@@ -3,9 +3,6 @@ import { View } from "react-native"
 import type { IconName } from "@/components/ui/icon"
 import { Row } from "@/components/ui/row"
 import { IconTile } from "@/components/ui/tile"
-import { joinCaption } from "@/lib/text"
-import { CATEGORIES } from "./ticket-labels"
-import { formatTicketNumber, type TicketView } from "./ticket-view"
 
 type FormSubjectProps = { icon: IconName; title: string; caption?: string }
 
@@ -15,19 +12,5 @@ export function FormSubject({ icon, title, caption }: FormSubjectProps): ReactNo
     <View className="mb-2">
       <Row leading={<IconTile icon={icon} />} title={title} caption={caption} />
     </View>
-  )
-}
-
-export function TicketSubject({ ticket }: { ticket: TicketView }): ReactNode {
-  return (
-    <FormSubject
-      icon={CATEGORIES[ticket.category].icon}
-      title={ticket.title}
-      caption={joinCaption(
-        formatTicketNumber(ticket),
-        ticket.unitCode,
-        ticket.partnerName ?? "Internal",
-      )}
-    />
   )
 }
