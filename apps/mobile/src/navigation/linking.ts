@@ -37,6 +37,8 @@ const PATHS: PathConfigMap<RouteParams> = {
 function createLinking(paths: PathConfigMap<RouteParams>): LinkingOptions<RouteParams> {
   return {
     prefixes: ["loggia://", Linking.createURL("/")],
+    // The default drops the link of a cold start when the system takes over 150 ms to report it.
+    getInitialURL: Linking.getInitialURL,
     config: { initialRouteName: "Tabs", screens: { ...PATHS, ...paths } },
   }
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { ScrollView, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useRecordQuery } from "@/api/queries"
 import { Hero, HeroScreen } from "@/components/ui/hero"
 import { QueryBanner, QueryFallback, useRefreshControl } from "@/components/ui/query-states"
@@ -12,7 +13,7 @@ import { SetupSteps } from "./setup-steps"
 
 export function HomeScreen(): ReactNode {
   const query = useRecordQuery(homeQuery)
-  const refreshControl = useRefreshControl(query.refetch)
+  const refreshControl = useRefreshControl(query.refetch, useSafeAreaInsets().top)
   const home = query.data
   return (
     <HeroScreen>
