@@ -59,6 +59,7 @@ type TextButtonProps = {
   label: string
   onPress: () => void
   accessibilityLabel?: string
+  maxFontScale?: number
   tone?: Tone
 }
 
@@ -66,6 +67,7 @@ export function TextButton({
   label,
   onPress,
   accessibilityLabel = label,
+  maxFontScale,
   tone = "primary",
 }: TextButtonProps): ReactNode {
   return (
@@ -76,7 +78,7 @@ export function TextButton({
       hitSlop={{ left: 12, right: 12 }}
       className="min-h-12 justify-center active:opacity-60"
     >
-      <Text variant="captionStrong" tone={tone}>
+      <Text variant="captionStrong" tone={tone} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </Pressable>

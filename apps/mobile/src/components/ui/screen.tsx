@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { IconButton, TextButton } from "./button"
 import { Text } from "./text"
 
+/** Above this scale a title and a text button do not fit in one row. */
+const MAX_HEADER_FONT_SCALE = 1.4
 const CONTENT_END_PADDING = 24
 export const FOOTER_PADDING = 12
 
@@ -56,6 +58,7 @@ export function Screen({
           role="heading"
           variant={isTabScreen ? "title" : "heading"}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           className="flex-1"
         >
           {title}
@@ -84,7 +87,7 @@ export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
 export function HeaderTextButton(props: { label: string; onPress: () => void }): ReactNode {
   return (
     <View className="px-3">
-      <TextButton {...props} />
+      <TextButton {...props} maxFontScale={MAX_HEADER_FONT_SCALE} />
     </View>
   )
 }

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useCurrentUser } from "@/api/session-context"
 import { DiscardGuard } from "@/components/form/form-screen"
 import { FormErrorBanner, FormScrollView } from "@/components/form/form-scroll-view"
-import { Button, IconButton, TextButton } from "@/components/ui/button"
+import { Button, IconButton } from "@/components/ui/button"
 import { ConfirmSheet } from "@/components/ui/confirm-sheet"
 import { OfflineBanner } from "@/components/ui/offline-banner"
 import { getVisibleData, QueryFallback } from "@/components/ui/query-states"
-import { Screen, ScreenFooter } from "@/components/ui/screen"
+import { HeaderTextButton, Screen, ScreenFooter } from "@/components/ui/screen"
 import type { ScreenProps } from "@/lib/routes"
 import { useDisclosure } from "@/lib/use-disclosure"
 import { formatChecklistTitle, formatResultCounts } from "./checklist-labels"
@@ -91,8 +91,10 @@ function RunSteps({ checklist }: { checklist: ChecklistView }): ReactNode {
       title={formatChecklistTitle(checklist)}
       isModal
       actions={
-        <View className="flex-row items-center gap-2">
-          {point !== points.at(-1) && <TextButton label="Finish" onPress={submission.submitForm} />}
+        <View className="flex-row items-center">
+          {point !== points.at(-1) && (
+            <HeaderTextButton label="Finish" onPress={submission.submitForm} />
+          )}
           <IconButton icon="list-outline" label="All points" onPress={overview.open} />
         </View>
       }
