@@ -1,5 +1,6 @@
 import { createClient, renderApp } from "@test/render-app"
 import { expectText, fillField, pressButton, selectChoice } from "@test/user-actions"
+import { screen } from "@testing-library/react-native"
 
 test("switching to a new center shows its first steps", async () => {
   await renderApp("admin", "/centers")
@@ -14,6 +15,7 @@ test("switching to a new center shows its first steps", async () => {
   await pressButton("Switch to this center")
 
   await expectText("Set up your center")
+  expect(screen.queryByText(/^0 (overdue|contracts)/)).toBeNull()
 })
 
 test("an administrator is given access to another center", async () => {

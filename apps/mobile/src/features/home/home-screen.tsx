@@ -35,7 +35,7 @@ export function HomeScreen(): ReactNode {
             {home ? (
               <>
                 {home.setup && <SetupSteps setup={home.setup} />}
-                <AttentionLinks counts={home.counts} />
+                <AttentionLinks home={home} />
                 <HomeSections home={home} />
               </>
             ) : (

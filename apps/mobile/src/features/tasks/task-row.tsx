@@ -27,7 +27,7 @@ function formatProgress(task: TaskView, timeZone: string, today: string): string
   return formatDueDate(task, today)
 }
 
-/** A task with its queued updates. The user's own task names its unit, any other its assignee. */
+/** A task with its queued updates. The user's own task names its unit, any other its assignee's first name. */
 export function TaskRow({ task: storedTask }: { task: Task }): ReactNode {
   const { navigate } = useNavigation()
   const { timezone, employeeId } = useCurrentCenter()
@@ -38,7 +38,7 @@ export function TaskRow({ task: storedTask }: { task: Task }): ReactNode {
   const detail =
     task.assigneeEmployeeId === employeeId
       ? task.ticket?.unitCode
-      : (task.assigneeName ?? "Unassigned")
+      : (task.assigneeName?.split(" ")[0] ?? "Unassigned")
   return (
     <Row
       leading={<TaskTile task={task} isOverdue={isOverdue} />}
