@@ -1,4 +1,4 @@
-export const MAX_PHOTO_SIDE = 1600
+const MAX_PHOTO_SIDE = 1600
 export const JPEG_QUALITY = 0.8
 
 /** After "denied" the system can ask again; after "blocked" only its settings grant access. */

@@ -123,8 +123,11 @@ export function useRecordCache(): <Data>(
 ) => void {
   const scope = useApiScope()
   const queryClient = useQueryClient()
+  // The record is as old as its list, so `updatedAt` 0 keeps the offline banner from dating it now.
   return (definition, record) =>
-    queryClient.setQueryData<unknown>(toRecordQueryOptions(scope, definition).queryKey, record)
+    queryClient.setQueryData<unknown>(toRecordQueryOptions(scope, definition).queryKey, record, {
+      updatedAt: 0,
+    })
 }
 
 /** Runs a write that needs a connection. The query client refreshes visible data once it settles. */

@@ -54,8 +54,18 @@ export function formatDate(date: string, style: keyof typeof DATE_STYLES = "medi
   return format(parseISO(date), DATE_STYLES[style])
 }
 
-export function isSameYear(firstDate: string, secondDate: string): boolean {
+function isSameYear(firstDate: string, secondDate: string): boolean {
   return firstDate.slice(0, 4) === secondDate.slice(0, 4)
+}
+
+/** Formats as "8 Jan" or, in another year, "8 Jan 2026". */
+export function formatShortDate(date: string, today: string): string {
+  return formatDate(date, isSameYear(date, today) ? "short" : "medium")
+}
+
+/** Formats as "Friday 8 January" or, in another year, "Thursday 8 January 2026". */
+export function formatLongDate(date: string, today: string): string {
+  return formatDate(date, isSameYear(date, today) ? "long" : "full")
 }
 
 /** Formats as "Today", "Tomorrow", "Yesterday", "8 Jan" or, in another year, "8 Jan 2026". */
@@ -64,7 +74,7 @@ export function formatRelativeDate(date: string, today: string): string {
   if (dayOffset === 0) return "Today"
   if (dayOffset === 1) return "Tomorrow"
   if (dayOffset === -1) return "Yesterday"
-  return formatDate(date, isSameYear(date, today) ? "short" : "medium")
+  return formatShortDate(date, today)
 }
 
 /** Formats "18:00" as "6:00 pm". */

@@ -3,7 +3,6 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { ComponentType } from "react"
 import type {
   ContractStatus,
-  MovementType,
   RecordType,
   Role,
   TaskStatusFilter,
@@ -65,7 +64,7 @@ export type RouteParams = {
   Inventory: { lowStock?: boolean } | undefined
   InventoryItem: { itemId: string }
   InventoryItemForm: { itemId?: string } | undefined
-  StockMovementForm: { itemId?: string; type?: MovementType } | undefined
+  StockMovementForm: { itemId?: string } | undefined
 
   Messages: undefined
   Conversation: { conversationId: string }

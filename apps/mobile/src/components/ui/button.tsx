@@ -13,7 +13,7 @@ const BUTTON_VARIANTS = {
   danger: { background: "bg-danger/10", tone: "danger" },
 } as const
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string
   onPress: () => void
   variant?: keyof typeof BUTTON_VARIANTS

@@ -10,7 +10,7 @@ import { Text } from "./text"
 /** Above this scale a title and a text button do not fit in one row. */
 const MAX_HEADER_FONT_SCALE = 1.4
 const CONTENT_END_PADDING = 24
-export const FOOTER_PADDING = 12
+const FOOTER_PADDING = 12
 
 function useIsTabScreen(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined

@@ -7,6 +7,7 @@ import {
   optionalSelectionSchema,
   type SelectOption,
 } from "@/lib/field-schemas"
+import { toSelectOption } from "@/lib/options"
 import { createPointList, pointListSchema } from "./point-list"
 
 const TEMPLATE_NAME_LIMITS = INPUT_LIMITS.ChecklistTemplateInput.name
@@ -55,7 +56,7 @@ export function toChecklistFormValues(checklist: Checklist): ChecklistFormValues
   const { premisesId, unitCode, partnerId, partnerName, version } = checklist
   return {
     ...getNewChecklistValues(checklist.scheduledDate, { id: premisesId, label: unitCode }),
-    partnerId: partnerId && partnerName ? { id: partnerId, label: partnerName } : null,
+    partnerId: toSelectOption(partnerId, partnerName),
     points: createPointList(checklist.points, version),
     version,
   }

@@ -1,7 +1,7 @@
 // Labels for `status` and `daysLeft`, which the server derives.
 import type { Contract, ContractStatus, RetrofitStatus } from "@/api/schema"
 import type { Tint } from "@/components/ui/tile"
-import { countDaysBetween, formatDate, isSameYear } from "@/lib/dates"
+import { countDaysBetween, formatShortDate } from "@/lib/dates"
 import { formatCount } from "@/lib/text"
 
 type TintedStatus = { label: string; tone: Tint }
@@ -26,11 +26,9 @@ export function describeTerm(
   { status, daysLeft, startDate, endDate }: Term,
   today: string,
 ): string | undefined {
-  const formatTermDate = (date: string): string =>
-    formatDate(date, isSameYear(date, today) ? "short" : "medium")
   if (status === "terminated") return undefined
-  if (status === "draft") return `starts ${formatTermDate(startDate)}`
-  if (status === "expired") return `ended ${formatTermDate(endDate)}`
+  if (status === "draft") return `starts ${formatShortDate(startDate, today)}`
+  if (status === "expired") return `ended ${formatShortDate(endDate, today)}`
   return daysLeft === 0 ? "ends today" : `${formatCount(daysLeft, "day")} left`
 }
 

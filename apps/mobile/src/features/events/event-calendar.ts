@@ -3,8 +3,8 @@ import type { Event } from "@/api/schema"
 import {
   addCalendarDays,
   formatDate,
+  formatLongDate,
   formatTime,
-  isSameYear,
   toCenterDate,
   toDateString,
 } from "@/lib/dates"
@@ -47,7 +47,7 @@ export function listWeeks(month: DateRange): string[][] {
 
 export function formatEventDates(event: Schedule, timeZone: string, today: string): string {
   const { from, to } = getEventDates(event, timeZone)
-  const lastDate = formatDate(to, isSameYear(to, today) ? "long" : "full")
+  const lastDate = formatLongDate(to, today)
   return from === to ? lastDate : `${formatDate(from, "long")} to ${lastDate}`
 }
 

@@ -5,13 +5,7 @@ import { useCurrentCenter } from "@/api/session-context"
 import { PhotoThumbnail } from "@/components/photos/photo-thumbnail"
 import { type Status, Text } from "@/components/ui/text"
 import { EntryActions } from "@/features/sync/entry-actions"
-import {
-  countDaysBetween,
-  formatDate,
-  formatRelativeDate,
-  formatTime,
-  isSameYear,
-} from "@/lib/dates"
+import { countDaysBetween, formatLongDate, formatRelativeDate, formatTime } from "@/lib/dates"
 import { joinCaption } from "@/lib/text"
 import type { Photo } from "@/offline/photo"
 import type { DeliveryState, TimelineRow } from "./timeline-rows"
@@ -32,7 +26,7 @@ const BUBBLE_CLASSES = {
 
 function formatDay(date: string, today: string): string {
   if (countDaysBetween(date, today) <= 1) return formatRelativeDate(date, today)
-  return formatDate(date, isSameYear(date, today) ? "long" : "full")
+  return formatLongDate(date, today)
 }
 
 function UnreadSeparator(): ReactNode {

@@ -12,7 +12,7 @@ import { IconTile, InitialsTile } from "@/components/ui/tile"
 import { formatFloor } from "@/features/premises/premises-format"
 import { EntryActions } from "@/features/sync/entry-actions"
 import { formatTicketNumber } from "@/features/tickets/ticket-view"
-import { formatDate, formatDateTime, isSameYear, toCenterDate } from "@/lib/dates"
+import { formatDateTime, formatLongDate, toCenterDate } from "@/lib/dates"
 import { joinCaption } from "@/lib/text"
 import { useNow } from "@/lib/use-now"
 import { toStoredPhotos } from "@/offline/photo"
@@ -88,7 +88,7 @@ function TaskAttributeRows({ task }: { task: TaskView }): ReactNode {
           )
         }
         title={isTaskOpen(task) ? formatDueDate(task, today) : "Due date"}
-        caption={formatDate(dueDate, isSameYear(dueDate, today) ? "long" : "full")}
+        caption={formatLongDate(dueDate, today)}
       />
       {ticket?.unitCode && (
         <Row
