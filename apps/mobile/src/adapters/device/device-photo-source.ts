@@ -1,5 +1,5 @@
 import * as ImagePicker from "expo-image-picker"
-import { Linking } from "react-native"
+import * as Linking from "expo-linking"
 import type { CameraPermission, PhotoSource } from "../photos"
 
 function toCameraPermission({
