@@ -24,18 +24,8 @@ func selectEphemeralDatabase(environment map[string]string) (func(), error) {
 	fmt.Println("Ephemeral database:", databaseURL)
 
 	return func() {
-		if err := dropDatabase(context.Background(), databaseURL.String(), name); err != nil {
+		if err := database.ExecuteOnServer(context.Background(), databaseURL.String(), "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)"); err != nil {
 			fmt.Fprintf(os.Stderr, "drop database %s: %v\n", name, err)
 		}
 	}, nil
-}
-
-func dropDatabase(ctx context.Context, databaseURL, name string) error {
-	connection, err := database.ConnectToServer(ctx, databaseURL)
-	if err != nil {
-		return err
-	}
-	defer func() { _ = connection.Close(ctx) }()
-	_, err = connection.Exec(ctx, "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)")
-	return err
 }

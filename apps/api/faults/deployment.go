@@ -8,6 +8,8 @@ import (
 	"sync/atomic"
 
 	"golang.org/x/sync/errgroup"
+
+	"loggia/api/internal/testutil/mailsink"
 )
 
 // deployment is two instances of the production binary with their own PostgreSQL, Redis and SMTP server.
@@ -15,7 +17,8 @@ type deployment struct {
 	binaryPath string
 	postgres   *postgresCluster
 	redis      *process
-	mailbox    *mailbox
+	mailSink   *mailsink.Server
+	mailbox    mailbox
 	servers    []*process
 	// retryCount counts the requests that failed and were sent again.
 	retryCount atomic.Int64
@@ -26,15 +29,17 @@ func newDeployment(ctx context.Context, directory string) (*deployment, error) {
 	if _, err := runCommand(exec.CommandContext(ctx, "go", "build", "-o", system.binaryPath, "loggia/api/cmd/loggia")); err != nil {
 		return nil, err
 	}
-	ports, err := findFreePorts(5)
+	ports, err := findFreePorts(4)
 	if err != nil {
 		return nil, err
 	}
-	postgresPort, redisPort, smtpPort, serverPorts := ports[0], ports[1], ports[2], ports[3:]
+	postgresPort, redisPort, serverPorts := ports[0], ports[1], ports[2:]
 	if system.postgres, err = createPostgresCluster(directory, postgresPort); err != nil {
 		return nil, err
 	}
-	system.mailbox = newMailbox("127.0.0.1:" + smtpPort)
+	if system.mailSink, err = mailsink.Start(system.mailbox.recordMessage); err != nil {
+		return nil, err
+	}
 	system.redis = &process{
 		arguments: []string{"redis-server", "--bind", "127.0.0.1", "--port", redisPort, "--dir", directory, "--save", ""},
 		address:   "127.0.0.1:" + redisPort,
@@ -49,7 +54,7 @@ func newDeployment(ctx context.Context, directory string) (*deployment, error) {
 			environment: []string{
 				"DATABASE_URL=" + system.postgres.getURL(),
 				"REDIS_URL=redis://" + system.redis.address,
-				"SMTP_URL=smtp://127.0.0.1:" + smtpPort,
+				"SMTP_URL=" + system.mailSink.URL,
 				"MAIL_FROM=no-reply@loggia.test",
 				"MEDIA_URL=file://" + filepath.Join(directory, "media"),
 				"JWT_SECRET=" + jwtSecret,
@@ -69,9 +74,6 @@ func (d *deployment) start(ctx context.Context) error {
 	if err := d.redis.start(ctx); err != nil {
 		return err
 	}
-	if err := d.mailbox.start(); err != nil {
-		return err
-	}
 	var group errgroup.Group
 	for _, server := range d.servers {
 		group.Go(func() error { return server.start(ctx) })
@@ -84,7 +86,7 @@ func (d *deployment) stop() {
 		server.kill()
 	}
 	d.redis.kill()
-	d.mailbox.stop()
+	_ = d.mailSink.Close()
 	_ = d.postgres.stop("immediate")
 }
 

@@ -59,10 +59,6 @@ func (f fixture) countExpiringOnHome(actor testutil.Actor) int {
 	return testutil.Decode[openapi.Home](actor.Get(f.center.BuildPath("/home")), http.StatusOK).Counts.ExpiringContracts
 }
 
-func (f fixture) listNotifications(actor testutil.Actor) []openapi.Notification {
-	return testutil.Decode[openapi.NotificationPage](actor.Get(f.center.BuildPath("/notifications")), http.StatusOK).Items
-}
-
 func (f fixture) postRetrofit(contract openapi.Contract, overrides testutil.JSON) testutil.Response {
 	body := testutil.JSON{"description": "Mezzanine", "startDate": "2027-03-10", "status": "planned"}
 	maps.Copy(body, overrides)

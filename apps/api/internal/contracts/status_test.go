@@ -66,17 +66,17 @@ func TestExpiryJob_NotifiesAdministratorsOnceFromCenterMidnight(t *testing.T) {
 	contract := f.createContract(nil)
 	f.server.Clock.Set(testutil.ParseTime("2027-03-31T23:59:59-06:00"))
 	f.server.RunJob(contracts.ExpiryJob)
-	require.Empty(t, f.listNotifications(f.admin))
+	require.Empty(t, f.admin.ListNotifications())
 
 	f.server.Clock.Set(testutil.ParseTime("2027-04-01T00:00:00-06:00"))
 	f.server.RunJob(contracts.ExpiryJob)
 	f.server.RunJob(contracts.ExpiryJob)
 
-	actual := f.listNotifications(f.admin)
+	actual := f.admin.ListNotifications()
 	require.Len(t, actual, 1)
 	assert.Equal(t, contract.ID, actual[0].RecordID)
 	assert.Equal(t, contract.UnitCode+" · ends 31 May 2027", actual[0].Body)
-	assert.Empty(t, f.listNotifications(f.partner))
+	assert.Empty(t, f.partner.ListNotifications())
 }
 
 func TestExpiryJob_NotifiesAgainWhenExtendedContractBecomesExpiring(t *testing.T) {
@@ -90,5 +90,5 @@ func TestExpiryJob_NotifiesAgainWhenExtendedContractBecomesExpiring(t *testing.T
 	f.server.Clock.Set(testutil.ParseTime("2027-12-01T12:00:00Z"))
 	f.server.RunJob(contracts.ExpiryJob)
 
-	assert.Len(t, f.listNotifications(f.admin), 2)
+	assert.Len(t, f.admin.ListNotifications(), 2)
 }

@@ -8,19 +8,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"loggia/api/internal/openapi"
-	"loggia/api/internal/platform/convert"
 	"loggia/api/internal/testutil"
 )
-
-func listNotifications(actor testutil.Actor) []openapi.Notification {
-	path := "/centers/" + actor.LoadPrincipal().Centers[0].ID.String() + "/notifications"
-	return testutil.Decode[openapi.NotificationPage](actor.Get(path), http.StatusOK).Items
-}
-
-func listNotificationTitles(actor testutil.Actor) []string {
-	return convert.MapSlice(listNotifications(actor), func(notification openapi.Notification) string { return notification.Title })
-}
 
 func TestPublishEvent_NotifiesEveryPartnerOfCenter(t *testing.T) {
 	t.Parallel()
@@ -30,9 +19,9 @@ func TestPublishEvent_NotifiesEveryPartnerOfCenter(t *testing.T) {
 
 	f.patchEvent(draft, testutil.JSON{"published": true}).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"New event: Night market"}, listNotificationTitles(partner))
-	assert.Empty(t, listNotifications(employee))
-	assert.Empty(t, listNotifications(otherCenterPartner))
+	assert.Equal(t, []string{"New event: Night market"}, partner.ListNotificationTitles())
+	assert.Empty(t, employee.ListNotifications())
+	assert.Empty(t, otherCenterPartner.ListNotifications())
 }
 
 func TestCreateEvent_NotifiesWithPeriodInCenterTimezone(t *testing.T) {
@@ -47,7 +36,7 @@ func TestCreateEvent_NotifiesWithPeriodInCenterTimezone(t *testing.T) {
 		partner := f.center.CreatePartner()
 		event := f.createEvent(testutil.JSON{"startAt": "2027-03-11T00:00:00Z", "endAt": endAt})
 
-		actual := listNotifications(partner)
+		actual := partner.ListNotifications()
 		require.Len(t, actual, 1)
 		assert.Equal(t, event.ID, actual[0].RecordID)
 		assert.Equal(t, expectedBody, actual[0].Body)
@@ -62,7 +51,7 @@ func TestCreateEvent_DoesNotAnnounceEndedEvent(t *testing.T) {
 
 	f.createEvent(nil)
 
-	assert.Empty(t, listNotifications(partner))
+	assert.Empty(t, partner.ListNotifications())
 }
 
 func TestUpdateEvent_NotifiesRegisteredPartnersOfNewTimeOrPlace(t *testing.T) {
@@ -84,8 +73,8 @@ func TestUpdateEvent_NotifiesRegisteredPartnersOfNewTimeOrPlace(t *testing.T) {
 
 		f.patchEvent(event, testCase.changes).RequireStatus(http.StatusOK)
 
-		assert.Equal(t, testCase.expectedTitles, listNotificationTitles(registeredPartner))
-		assert.Empty(t, listNotifications(otherPartner))
+		assert.Equal(t, testCase.expectedTitles, registeredPartner.ListNotificationTitles())
+		assert.Empty(t, otherPartner.ListNotifications())
 	}
 }
 
@@ -99,6 +88,6 @@ func TestCancelEvent_NotifiesRegisteredPartnersOnce(t *testing.T) {
 	f.cancelEvent(event).RequireStatus(http.StatusOK)
 	f.cancelEvent(event).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"Event cancelled: Night market"}, listNotificationTitles(registeredPartner))
-	assert.Empty(t, listNotifications(formerPartner))
+	assert.Equal(t, []string{"Event cancelled: Night market"}, registeredPartner.ListNotificationTitles())
+	assert.Empty(t, formerPartner.ListNotifications())
 }

@@ -73,9 +73,8 @@ func (f fixture) sumMovements(item openapi.InventoryItem) string {
 	return sum.String()
 }
 
-func (f fixture) listNotificationBodies(actor testutil.Actor) []string {
-	page := testutil.Decode[openapi.NotificationPage](actor.Get(f.center.BuildPath("/notifications")), http.StatusOK)
-	return convert.MapSlice(page.Items, func(notification openapi.Notification) string { return notification.Body })
+func listNotificationBodies(actor testutil.Actor) []string {
+	return convert.MapSlice(actor.ListNotifications(), func(notification openapi.Notification) string { return notification.Body })
 }
 
 func (f fixture) countLowOnHome(actor testutil.Actor) int {

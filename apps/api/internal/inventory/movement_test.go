@@ -95,5 +95,5 @@ func TestCreateMovement_NotifiesOnceEachTimeItemBecomesLow(t *testing.T) {
 		f.postMovement(item, "adjustment", countedQuantity).RequireStatus(http.StatusCreated)
 	}
 
-	assert.Equal(t, []string{"0 pcs left · minimum 1", "1 pcs left · minimum 1"}, f.listNotificationBodies(f.admin))
+	assert.Equal(t, []string{"0 pcs left · minimum 1", "1 pcs left · minimum 1"}, listNotificationBodies(f.admin))
 }

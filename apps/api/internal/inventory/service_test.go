@@ -64,8 +64,8 @@ func TestUpdateItem_NotifiesOtherAdministratorsWhenMinimumMakesItemLow(t *testin
 
 	f.patchItem(f.createItem(nil), testutil.JSON{"minQuantity": "3"}).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"3 pcs left · minimum 3"}, f.listNotificationBodies(otherAdmin))
-	assert.Empty(t, f.listNotificationBodies(f.admin))
+	assert.Equal(t, []string{"3 pcs left · minimum 3"}, listNotificationBodies(otherAdmin))
+	assert.Empty(t, listNotificationBodies(f.admin))
 }
 
 func createListedItems(f fixture) {

@@ -75,5 +75,5 @@ func TestNotify_StoresNotificationWhenBothTogglesAreOff(t *testing.T) {
 
 	f.notify(f.buildInput("New ticket"))
 
-	assert.Len(t, f.listNotifications(f.admin), 1)
+	assert.Len(t, f.admin.ListNotifications(), 1)
 }

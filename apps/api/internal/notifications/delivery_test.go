@@ -26,7 +26,7 @@ func TestNotify_SendsStoredNotificationLive(t *testing.T) {
 
 	f.notify(f.buildInput("New ticket"))
 
-	assert.Equal(t, f.listNotifications(f.admin)[0], waitForNotification(socket))
+	assert.Equal(t, f.admin.ListNotifications()[0], waitForNotification(socket))
 }
 
 func TestNotify_SendsNoFrameWhilePushIsDisabled(t *testing.T) {

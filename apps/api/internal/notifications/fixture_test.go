@@ -1,7 +1,6 @@
 package notifications_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
@@ -50,11 +49,6 @@ func (f fixture) buildInput(title string) notifications.Input {
 func (f fixture) notify(input notifications.Input) {
 	f.t.Helper()
 	require.NoError(f.t, f.server.DB.Transaction(func(tx *gorm.DB) error { return f.service.Notify(f.t.Context(), tx, input) }))
-}
-
-func (f fixture) listNotifications(actor testutil.Actor) []openapi.Notification {
-	f.t.Helper()
-	return testutil.Decode[openapi.NotificationPage](actor.Get(f.center.BuildPath("/notifications")), http.StatusOK).Items
 }
 
 func (f fixture) listRecipientIDs(input notifications.Input) []uuid.UUID {

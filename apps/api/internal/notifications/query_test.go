@@ -33,7 +33,7 @@ func TestListNotifications_OmitsOtherCenters(t *testing.T) {
 
 	f.notify(input)
 
-	assert.Empty(t, f.listNotifications(f.admin))
+	assert.Empty(t, f.admin.ListNotifications())
 }
 
 func TestMarkRead_MarksOnlyGivenIDs(t *testing.T) {
@@ -41,9 +41,9 @@ func TestMarkRead_MarksOnlyGivenIDs(t *testing.T) {
 	f.notify(f.buildInput("Older"))
 	f.notify(f.buildInput("Newer"))
 
-	f.markRead(testutil.JSON{"ids": []uuid.UUID{f.listNotifications(f.admin)[0].ID}})
+	f.markRead(testutil.JSON{"ids": []uuid.UUID{f.admin.ListNotifications()[0].ID}})
 
-	items := f.listNotifications(f.admin)
+	items := f.admin.ListNotifications()
 	assert.Equal(t, []bool{true, false}, []bool{items[0].Read, items[1].Read})
 }
 

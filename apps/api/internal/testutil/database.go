@@ -37,11 +37,12 @@ func CreateDatabase(t testing.TB) string {
 	require.NoError(t, err, devenv.DatabaseHint)
 
 	name := "loggia_test_" + strings.ToLower(rand.Text())
-	require.NoError(t, executeOnServer("CREATE DATABASE "+name+" TEMPLATE "+templateName))
-	t.Cleanup(func() { assert.NoError(t, executeOnServer("DROP DATABASE "+name)) })
-
 	databaseURL, err := buildDatabaseURL(name)
 	require.NoError(t, err)
+	require.NoError(t, database.ExecuteOnServer(t.Context(), databaseURL, "CREATE DATABASE "+name+" TEMPLATE "+templateName))
+	t.Cleanup(func() {
+		assert.NoError(t, database.ExecuteOnServer(context.Background(), databaseURL, "DROP DATABASE "+name))
+	})
 	return databaseURL
 }
 
@@ -128,19 +129,4 @@ func buildDatabaseURL(name string) (string, error) {
 	query.Set("synchronous_commit", "off")
 	databaseURL.Path, databaseURL.RawQuery = "/"+name, query.Encode()
 	return databaseURL.String(), nil
-}
-
-func executeOnServer(statement string) error {
-	ctx := context.Background()
-	environment, err := loadEnvironment()
-	if err != nil {
-		return err
-	}
-	connection, err := database.ConnectToServer(ctx, environment["DATABASE_URL"])
-	if err != nil {
-		return err
-	}
-	defer connection.Close(ctx)
-	_, err = connection.Exec(ctx, statement)
-	return err
 }

@@ -27,7 +27,7 @@ func TestAutoClose_ClosesTicketSevenDaysAfterResolution(t *testing.T) {
 	assert.Equal(t, openapi.TicketStatusClosed, ticket.Status)
 	assert.Equal(t, openapi.TimelineActionClosed, getLastEntry(ticket).Action)
 	assert.Nil(t, getLastEntry(ticket).ActorName)
-	assert.Contains(t, f.listNotificationTitles(f.partner), "Ticket #1 was closed")
+	assert.Contains(t, f.partner.ListNotificationTitles(), "Ticket #1 was closed")
 }
 
 func TestAutoClose_KeepsTicketJustBeforeSevenDays(t *testing.T) {

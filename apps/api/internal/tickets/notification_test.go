@@ -6,16 +6,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
-	"loggia/api/internal/openapi"
-	"loggia/api/internal/platform/convert"
 	"loggia/api/internal/testutil"
 )
-
-// listNotificationTitles returns the titles of the notifications of actor, newest first.
-func (f fixture) listNotificationTitles(actor testutil.Actor) []string {
-	page := testutil.Decode[openapi.NotificationPage](actor.Get(f.center.BuildPath("/notifications")), http.StatusOK)
-	return convert.MapSlice(page.Items, func(notification openapi.Notification) string { return notification.Title })
-}
 
 func TestNotifications_NewTicketReachesAdministratorsOnly(t *testing.T) {
 	t.Parallel()
@@ -23,8 +15,8 @@ func TestNotifications_NewTicketReachesAdministratorsOnly(t *testing.T) {
 
 	f.createTicket(f.partner, nil)
 
-	assert.Equal(t, []string{"New ticket from " + f.partner.Partner.CompanyName}, f.listNotificationTitles(f.admin))
-	assert.Empty(t, f.listNotificationTitles(f.employee))
+	assert.Equal(t, []string{"New ticket from " + f.partner.Partner.CompanyName}, f.admin.ListNotificationTitles())
+	assert.Empty(t, f.employee.ListNotificationTitles())
 }
 
 func TestNotifications_StatusReachesUsersOfPartnerExceptActor(t *testing.T) {
@@ -35,8 +27,8 @@ func TestNotifications_StatusReachesUsersOfPartnerExceptActor(t *testing.T) {
 	f.createTicketInStatus("closed")
 
 	expectedTitles := []string{"Ticket #1 was closed", "Ticket #1 was resolved", "Ticket #1 is in progress", "Ticket #1 was assigned"}
-	assert.Equal(t, expectedTitles, f.listNotificationTitles(secondUser))
-	assert.Equal(t, expectedTitles[1:], f.listNotificationTitles(f.partner))
+	assert.Equal(t, expectedTitles, secondUser.ListNotificationTitles())
+	assert.Equal(t, expectedTitles[1:], f.partner.ListNotificationTitles())
 }
 
 func TestNotifications_InternalTicketReachesCreatorAndNotOccupant(t *testing.T) {
@@ -47,8 +39,8 @@ func TestNotifications_InternalTicketReachesCreatorAndNotOccupant(t *testing.T) 
 	f.postComment(f.admin, ticket.ID, nil).RequireStatus(http.StatusCreated)
 	f.postAction(f.admin, ticket.ID, "reject").RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"Ticket #1 was rejected", "New comment on ticket #1"}, f.listNotificationTitles(f.employee))
-	assert.Empty(t, f.listNotificationTitles(f.partner))
+	assert.Equal(t, []string{"Ticket #1 was rejected", "New comment on ticket #1"}, f.employee.ListNotificationTitles())
+	assert.Empty(t, f.partner.ListNotificationTitles())
 }
 
 func TestNotifications_TaskReachesEachAssigneeOnce(t *testing.T) {
@@ -60,6 +52,6 @@ func TestNotifications_TaskReachesEachAssigneeOnce(t *testing.T) {
 		f.patchTask(task.ID, testutil.JSON{"version": version, "assigneeEmployeeId": nextAssignee.Employee.ID}).RequireStatus(http.StatusOK)
 	}
 
-	assert.Equal(t, []string{"New task for you"}, f.listNotificationTitles(f.employee))
-	assert.Equal(t, []string{"New task for you"}, f.listNotificationTitles(nextAssignee))
+	assert.Equal(t, []string{"New task for you"}, f.employee.ListNotificationTitles())
+	assert.Equal(t, []string{"New task for you"}, nextAssignee.ListNotificationTitles())
 }

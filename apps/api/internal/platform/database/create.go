@@ -17,6 +17,17 @@ func ConnectToServer(ctx context.Context, databaseURL string) (*pgx.Conn, error)
 	return pgx.ConnectConfig(ctx, connectionConfig)
 }
 
+// ExecuteOnServer executes statement in the maintenance database of the server that databaseURL names.
+func ExecuteOnServer(ctx context.Context, databaseURL, statement string) error {
+	connection, err := ConnectToServer(ctx, databaseURL)
+	if err != nil {
+		return err
+	}
+	defer connection.Close(ctx)
+	_, err = connection.Exec(ctx, statement)
+	return err
+}
+
 // CreateIfMissing creates the database that databaseURL names unless it exists.
 func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	connectionConfig, err := pgx.ParseConfig(databaseURL)
