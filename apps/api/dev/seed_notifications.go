@@ -22,7 +22,7 @@ const sampleNotificationsStatement = `
 		FROM tasks JOIN employees ON employees.id = tasks.assignee_employee_id
 		UNION ALL
 		SELECT users.id, 'event', events.id, 'New event: ' || events.title,
-			to_char(events.start_at AT TIME ZONE @timezone, 'Dy FMDD Mon, HH24:MI') || ' · ' || events.place, events.created_at
+			to_char(events.start_at AT TIME ZONE @timezone, 'Dy FMDD Mon, FMHH12:MI am') || ' · ' || events.place, events.created_at
 		FROM events JOIN users ON users.role = 'partner' JOIN center_memberships AS memberships
 			ON memberships.user_id = users.id AND memberships.center_id = events.center_id
 		WHERE events.published AND events.cancelled_at IS NULL

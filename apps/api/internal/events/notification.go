@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	timeLayout     = "15:04"
+	timeLayout     = "3:04 pm"
 	dateTimeLayout = "Mon 2 Jan, " + timeLayout
 )
 
@@ -68,7 +68,7 @@ func describeChange(previous, current Event) string {
 func formatPeriod(event Event, location *time.Location) string {
 	startAt, endAt := event.StartAt.In(location), event.EndAt.In(location)
 	if database.NewDate(startAt) == database.NewDate(endAt) {
-		return startAt.Format(dateTimeLayout) + "–" + endAt.Format(timeLayout)
+		return startAt.Format(dateTimeLayout) + " – " + endAt.Format(timeLayout)
 	}
 	return startAt.Format(dateTimeLayout) + " – " + endAt.Format(dateTimeLayout)
 }

@@ -28,8 +28,8 @@ func TestCreateEvent_NotifiesWithPeriodInCenterTimezone(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	expectedBodyByEndAt := map[string]string{
-		"2027-03-11T03:00:00Z": "Wed 10 Mar, 18:00–21:00 · Atrium",
-		"2027-03-11T07:00:00Z": "Wed 10 Mar, 18:00 – Thu 11 Mar, 01:00 · Atrium",
+		"2027-03-11T03:00:00Z": "Wed 10 Mar, 6:00 pm – 9:00 pm · Atrium",
+		"2027-03-11T07:00:00Z": "Wed 10 Mar, 6:00 pm – Thu 11 Mar, 1:00 am · Atrium",
 	}
 
 	for endAt, expectedBody := range expectedBodyByEndAt {

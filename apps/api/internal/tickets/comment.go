@@ -49,7 +49,7 @@ func (s *Service) CreateComment(ctx context.Context, principal access.Principal,
 		if err != nil {
 			return fmt.Errorf("insert comment on ticket %s: %w", ticket.ID, err)
 		}
-		return s.notifyComment(ctx, tx, ticket, comment)
+		return s.notifyComment(ctx, tx, principal, ticket, comment)
 	})
 	return comment, err
 }

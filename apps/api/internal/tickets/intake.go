@@ -64,7 +64,7 @@ func (s *Service) CreateTicket(ctx context.Context, principal access.Principal, 
 		if err := media.SetRecordFiles(tx, principal.UserID, photos); err != nil {
 			return err
 		}
-		if err := s.notifyNewTicket(ctx, tx, principal, detail.Ticket); err != nil {
+		if err := s.notifyNewTicket(ctx, tx, detail.Ticket); err != nil {
 			return err
 		}
 		detail.Number, err = insertTicket(tx, detail.Ticket, detail.Timeline[0].ID)

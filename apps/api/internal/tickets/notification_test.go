@@ -1,6 +1,7 @@
 package tickets_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -54,4 +55,72 @@ func TestNotifications_TaskReachesEachAssigneeOnce(t *testing.T) {
 
 	assert.Equal(t, []string{"New task for you"}, f.employee.ListNotificationTitles())
 	assert.Equal(t, []string{"New task for you"}, nextAssignee.ListNotificationTitles())
+}
+
+func TestNotifications_InternalTicketDoesNotNameCreator(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.createTicket(f.employee, testutil.JSON{"premisesId": f.partner.Premises.ID})
+
+	assert.Equal(t, []string{"New internal ticket"}, f.admin.ListNotificationTitles())
+}
+
+func TestNotifications_ReopenedTicketReachesAdministratorsWithReason(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	ticket := f.createTicketInStatus("resolved")
+
+	f.postAction(f.partner, ticket.ID, "reopen").RequireStatus(http.StatusOK)
+
+	latest := f.admin.ListNotifications()[0]
+	assert.Equal(t, "Ticket #1 was reopened", latest.Title)
+	assert.Equal(t, "Some reason", latest.Body)
+}
+
+func TestNotifications_PartnerCommentReachesAssigneeOfOpenTask(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	ticket := f.createTicketInStatus("in_progress")
+
+	f.postComment(f.partner, ticket.ID, nil).RequireStatus(http.StatusCreated)
+
+	assert.Contains(t, f.employee.ListNotificationTitles(), "New comment on ticket #1")
+	assert.NotContains(t, f.admin.ListNotificationTitles(), "New comment on ticket #1")
+}
+
+func TestNotifications_PartnerCommentReachesAdministratorsWithoutOpenTask(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	for _, status := range []string{"new", "resolved"} {
+		ticket := f.createTicketInStatus(status)
+
+		f.postComment(f.partner, ticket.ID, nil).RequireStatus(http.StatusCreated)
+
+		expectedTitle := fmt.Sprintf("New comment on ticket #%d", ticket.Number)
+		assert.Contains(t, f.admin.ListNotificationTitles(), expectedTitle)
+		assert.NotContains(t, f.employee.ListNotificationTitles(), expectedTitle)
+	}
+}
+
+func TestNotifications_CreatorCommentOnInternalTicketReachesAdministrators(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	ticket := f.createTicket(f.employee, nil)
+
+	f.postComment(f.employee, ticket.ID, nil).RequireStatus(http.StatusCreated)
+
+	assert.Contains(t, f.admin.ListNotificationTitles(), "New comment on ticket #1")
+}
+
+func TestNotifications_StaffCommentReachesOnlyPartner(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	ticket := f.createTicketInStatus("new")
+
+	f.postComment(f.employee, ticket.ID, nil).RequireStatus(http.StatusCreated)
+
+	assert.Contains(t, f.partner.ListNotificationTitles(), "New comment on ticket #1")
+	assert.NotContains(t, f.admin.ListNotificationTitles(), "New comment on ticket #1")
 }
