@@ -37,7 +37,7 @@ func (c client) post(ctx context.Context, path string, body jsonObject) (respons
 	return c.sendRequest(ctx, http.MethodPost, path, body)
 }
 
-// sendRequest retries network errors and 5xx responses under one Idempotency-Key, and returns an error for a 4xx response.
+// sendRequest retries network errors and 503 responses under one Idempotency-Key, and returns an error for any other problem document.
 func (c client) sendRequest(ctx context.Context, method, path string, body jsonObject) (responseBody, error) {
 	data, err := json.Marshal(body)
 	if err != nil {
@@ -71,7 +71,7 @@ func (c client) sendAttempt(ctx context.Context, method, path, idempotencyKey st
 		return body, err
 	}
 	defer response.Body.Close()
-	if response.StatusCode >= http.StatusInternalServerError {
+	if response.StatusCode == http.StatusServiceUnavailable {
 		return body, fmt.Errorf("%s %s returned status %d", method, path, response.StatusCode)
 	}
 	err = json.NewDecoder(response.Body).Decode(&body)

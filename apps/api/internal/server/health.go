@@ -10,12 +10,9 @@ import (
 	"gorm.io/gorm"
 
 	"loggia/api/internal/openapi"
-	"loggia/api/internal/platform/apierror"
 )
 
 const readinessTimeout = 2 * time.Second
-
-var errUnavailable = apierror.New(http.StatusServiceUnavailable, "unavailable", "The service is not available")
 
 func reportLiveness(c *gin.Context) {
 	c.JSON(http.StatusOK, openapi.Health{Status: "ok"})

@@ -19,7 +19,10 @@ import (
 // statusClientClosedRequest keeps abandoned requests out of the 5xx log entries.
 const statusClientClosedRequest = 499
 
-var errUnreadableRequest = apierror.BadRequest("The request could not be read")
+var (
+	errUnreadableRequest = apierror.BadRequest("The request could not be read")
+	errUnavailable       = apierror.New(http.StatusServiceUnavailable, "unavailable", "The service is not available right now")
+)
 
 func abortWithError(c *gin.Context, err error) {
 	_ = c.Error(err)
@@ -64,7 +67,7 @@ func buildProblem(err error) openapi.Problem {
 	return problem
 }
 
-// translateError converts the library errors that a client causes and returns any other unchanged.
+// translateError converts the library errors that a client or an outage causes, and returns any other unchanged.
 func translateError(err error) error {
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return apierror.NotFound()
@@ -75,6 +78,10 @@ func translateError(err error) error {
 	if limitError, found := errors.AsType[*http.MaxBytesError](err); found {
 		title := fmt.Sprintf("The request is larger than %d MB", limitError.Limit/bytesPerMegabyte)
 		return apierror.New(http.StatusRequestEntityTooLarge, "payload_too_large", title)
+	}
+	// A refusal can wrap the failure of the client's own connection.
+	if _, isRefusal := errors.AsType[*apierror.Error](err); !isRefusal && database.IsConnectionFailure(err) {
+		return errUnavailable
 	}
 	return err
 }

@@ -13,16 +13,14 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	gormlogger "gorm.io/gorm/logger"
 
 	"loggia/api/internal/platform/clock"
 	"loggia/api/internal/platform/jobs/aftercommit"
 )
 
 const (
-	defaultPoolSize    = 16
-	maxIdleTime        = 5 * time.Minute
-	slowQueryThreshold = time.Second
+	defaultPoolSize = 16
+	maxIdleTime     = 5 * time.Minute
 )
 
 // Options configures a connection pool.
@@ -33,13 +31,6 @@ type Options struct {
 	// Clock supplies the CreatedAt and UpdatedAt fields that GORM fills in.
 	Clock  clock.Clock
 	Logger *slog.Logger
-}
-
-func init() {
-	// Scan logs through this global filter, which ignores ParameterizedQueries.
-	gormlogger.RecorderParamsFilter = func(_ context.Context, sql string, _ ...any) (string, []any) {
-		return sql, nil
-	}
 }
 
 // Open connects to PostgreSQL.
@@ -61,12 +52,7 @@ func Open(options Options) (*gorm.DB, error) {
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: aftercommit.WrapPool(pool)}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                options.Clock.Now,
-		Logger: gormlogger.NewSlogLogger(options.Logger, gormlogger.Config{
-			LogLevel:                  gormlogger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			ParameterizedQueries:      true,
-			IgnoreRecordNotFoundError: true,
-		}),
+		Logger:                 newQueryLogger(options.Logger),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)

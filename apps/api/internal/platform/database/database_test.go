@@ -1,6 +1,7 @@
 package database_test
 
 import (
+	"context"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -56,4 +57,27 @@ func TestOpen_LogsFailedQueryWithoutParameterValues(t *testing.T) {
 	assert.Contains(t, server.Logs.String(), "DELETE FROM first_missing_table")
 	assert.Contains(t, server.Logs.String(), "SELECT 1 FROM second_missing_table")
 	assert.NotContains(t, server.Logs.String(), "parameter-value")
+}
+
+func TestOpen_LogsNoErrorForUniqueViolation(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	center := server.CreateCenter()
+
+	err := server.DB.Create(&center.Center).Error
+
+	require.True(t, database.IsConstraintViolation(err, "centers_pkey"))
+	assert.NotContains(t, server.Logs.String(), `"level":"ERROR"`)
+}
+
+func TestOpen_LogsNoErrorForCancelledQuery(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	err := server.DB.WithContext(ctx).Exec("SELECT 1").Error
+
+	require.ErrorIs(t, err, context.Canceled)
+	assert.NotContains(t, server.Logs.String(), `"level":"ERROR"`)
 }
