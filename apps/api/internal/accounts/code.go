@@ -3,7 +3,6 @@ package accounts
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"errors"
 	"fmt"
 	"net/http"
@@ -15,6 +14,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"loggia/api/internal/auth"
 	"loggia/api/internal/platform/apierror"
 	"loggia/api/internal/platform/ratelimit"
 )
@@ -66,7 +66,7 @@ func (s *Service) InspectCode(ctx context.Context, code, clientAddress string) (
 	if err := s.limiter.CheckLimits(ctx, limit); err != nil {
 		return CodeDetails{}, err
 	}
-	details, err := s.getUsableCode(s.db.WithContext(ctx), code)
+	details, err := s.findUsableCode(s.db.WithContext(ctx), code)
 	if errors.Is(err, errCodeInvalid) {
 		if err := s.limiter.RecordAttempt(ctx, limit); err != nil {
 			return CodeDetails{}, err
@@ -75,8 +75,8 @@ func (s *Service) InspectCode(ctx context.Context, code, clientAddress string) (
 	return details, err
 }
 
-// getUsableCode also returns the details with errCodeUsed and errCodeExpired.
-func (s *Service) getUsableCode(db *gorm.DB, code string) (CodeDetails, error) {
+// findUsableCode also returns the details with errCodeUsed and errCodeExpired.
+func (s *Service) findUsableCode(db *gorm.DB, code string) (CodeDetails, error) {
 	var details CodeDetails
 	err := selectRequests(db).Select(requestColumns+", expires_at").
 		Joins("JOIN account_codes ON request_id = password_requests.id").
@@ -128,7 +128,7 @@ func formatCode(code string) string {
 }
 
 func hashCode(code string) string {
-	return fmt.Sprintf("%x", sha256.Sum256([]byte(normalizeCode(code))))
+	return auth.HashSecret(normalizeCode(code))
 }
 
 // BuildLink returns the address of the page that opens the app with code.

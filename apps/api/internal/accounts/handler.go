@@ -22,7 +22,10 @@ func NewHandler(service *Service) *Handler {
 // RequestPasswordReset handles POST /auth/password-resets.
 func (h *Handler) RequestPasswordReset(ctx context.Context, request openapi.RequestPasswordResetRequestObject) (openapi.RequestPasswordResetResponseObject, error) {
 	err := h.service.RequestPasswordReset(ctx, string(request.Body.Email), access.GetClientAddress(ctx))
-	return openapi.RequestPasswordReset204Response{}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.RequestPasswordReset204Response{}, nil
 }
 
 // InspectAccountCode handles POST /auth/codes/inspect.
@@ -42,13 +45,19 @@ func (h *Handler) InspectAccountCode(ctx context.Context, request openapi.Inspec
 // RedeemAccountCode handles POST /auth/codes/redeem.
 func (h *Handler) RedeemAccountCode(ctx context.Context, request openapi.RedeemAccountCodeRequestObject) (openapi.RedeemAccountCodeResponseObject, error) {
 	tokens, err := h.service.RedeemCode(ctx, request.Body.Code, request.Body.Password, access.GetClientAddress(ctx))
-	return openapi.RedeemAccountCode200JSONResponse(tokens), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.RedeemAccountCode200JSONResponse(tokens), nil
 }
 
 // ChangePassword handles POST /me/password.
 func (h *Handler) ChangePassword(ctx context.Context, request openapi.ChangePasswordRequestObject) (openapi.ChangePasswordResponseObject, error) {
 	tokens, err := h.service.ChangePassword(ctx, access.GetPrincipal(ctx).UserID, request.Body.CurrentPassword, request.Body.NewPassword)
-	return openapi.ChangePassword200JSONResponse(tokens), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ChangePassword200JSONResponse(tokens), nil
 }
 
 // UpdateProfile handles PATCH /me.
@@ -58,7 +67,10 @@ func (h *Handler) UpdateProfile(ctx context.Context, request openapi.UpdateProfi
 		return nil, err
 	}
 	user, err := h.service.auth.GetAPIUser(ctx, principal)
-	return openapi.UpdateProfile200JSONResponse(user), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdateProfile200JSONResponse(user), nil
 }
 
 // RequestAccountDeletion handles PUT /me/deletion-request.
@@ -68,7 +80,10 @@ func (h *Handler) RequestAccountDeletion(ctx context.Context, _ openapi.RequestA
 		return nil, err
 	}
 	user, err := h.service.auth.GetAPIUser(ctx, principal)
-	return openapi.RequestAccountDeletion200JSONResponse(user), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.RequestAccountDeletion200JSONResponse(user), nil
 }
 
 // WithdrawAccountDeletion handles DELETE /me/deletion-request.
@@ -78,49 +93,73 @@ func (h *Handler) WithdrawAccountDeletion(ctx context.Context, _ openapi.Withdra
 		return nil, err
 	}
 	user, err := h.service.auth.GetAPIUser(ctx, principal)
-	return openapi.WithdrawAccountDeletion200JSONResponse(user), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.WithdrawAccountDeletion200JSONResponse(user), nil
 }
 
 // ListDeletionRequests handles GET /centers/{centerId}/deletion-requests.
 func (h *Handler) ListDeletionRequests(ctx context.Context, request openapi.ListDeletionRequestsRequestObject) (openapi.ListDeletionRequestsResponseObject, error) {
 	page, err := h.service.ListDeletionRequests(ctx, request.CenterID, pagination.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
-	return openapi.ListDeletionRequests200JSONResponse{Items: convert.MapSlice(page.Items, toAPIDeletionRequest), NextCursor: page.NextCursor}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListDeletionRequests200JSONResponse{Items: convert.MapSlice(page.Items, toAPIDeletionRequest), NextCursor: page.NextCursor}, nil
 }
 
 // ApproveDeletionRequest handles POST /centers/{centerId}/deletion-requests/{userId}/approve.
 func (h *Handler) ApproveDeletionRequest(ctx context.Context, request openapi.ApproveDeletionRequestRequestObject) (openapi.ApproveDeletionRequestResponseObject, error) {
 	err := h.service.ApproveDeletion(ctx, access.GetPrincipal(ctx), request.CenterID, request.UserID)
-	return openapi.ApproveDeletionRequest204Response{}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ApproveDeletionRequest204Response{}, nil
 }
 
 // DeclineDeletionRequest handles DELETE /centers/{centerId}/deletion-requests/{userId}.
 func (h *Handler) DeclineDeletionRequest(ctx context.Context, request openapi.DeclineDeletionRequestRequestObject) (openapi.DeclineDeletionRequestResponseObject, error) {
 	err := h.service.DeclineDeletion(ctx, access.GetPrincipal(ctx), request.CenterID, request.UserID)
-	return openapi.DeclineDeletionRequest204Response{}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.DeclineDeletionRequest204Response{}, nil
 }
 
 // ResendInvite handles POST /centers/{centerId}/users/{userId}/invite.
 func (h *Handler) ResendInvite(ctx context.Context, request openapi.ResendInviteRequestObject) (openapi.ResendInviteResponseObject, error) {
 	err := h.service.ResendInvite(ctx, access.GetPrincipal(ctx), request.CenterID, request.UserID)
-	return openapi.ResendInvite204Response{}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ResendInvite204Response{}, nil
 }
 
 // RevokeInvite handles DELETE /centers/{centerId}/users/{userId}/invite.
 func (h *Handler) RevokeInvite(ctx context.Context, request openapi.RevokeInviteRequestObject) (openapi.RevokeInviteResponseObject, error) {
 	err := h.service.RevokeInvite(ctx, access.GetPrincipal(ctx), request.CenterID, request.UserID)
-	return openapi.RevokeInvite204Response{}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.RevokeInvite204Response{}, nil
 }
 
 // DeactivateUser handles POST /centers/{centerId}/users/{userId}/deactivate.
 func (h *Handler) DeactivateUser(ctx context.Context, request openapi.DeactivateUserRequestObject) (openapi.DeactivateUserResponseObject, error) {
 	err := h.service.DeactivateUser(ctx, access.GetPrincipal(ctx), request.CenterID, request.UserID)
-	return openapi.DeactivateUser204Response{}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.DeactivateUser204Response{}, nil
 }
 
 // ReactivateUser handles POST /centers/{centerId}/users/{userId}/reactivate.
 func (h *Handler) ReactivateUser(ctx context.Context, request openapi.ReactivateUserRequestObject) (openapi.ReactivateUserResponseObject, error) {
 	err := h.service.ReactivateUser(ctx, access.GetPrincipal(ctx), request.CenterID, request.UserID)
-	return openapi.ReactivateUser204Response{}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ReactivateUser204Response{}, nil
 }
 
 // ToAPIAccount converts account to its generated type.

@@ -3,7 +3,6 @@ package accounts
 import (
 	"context"
 	"errors"
-	"net/http"
 
 	"github.com/gin-gonic/gin"
 
@@ -20,28 +19,27 @@ var expiredHints = map[Purpose]string{
 
 // ShowLinkPage handles GET and HEAD /account-link. It never consumes the code, because mail scanners follow links.
 func (h *Handler) ShowLinkPage(c *gin.Context) {
-	page, err := h.renderLinkPage(c.Request.Context(), c.Query("code"), c.ClientIP())
+	page, err := h.buildLinkPage(c.Request.Context(), c.Query("code"), c.ClientIP())
 	if err != nil {
 		_ = c.Error(err)
 		return
 	}
-	c.Header("Referrer-Policy", "no-referrer")
-	c.Header("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'")
-	c.Header("X-Robots-Tag", "noindex")
-	c.Data(http.StatusOK, "text/html; charset=utf-8", []byte(page))
+	if err := page.WritePage(c.Writer); err != nil {
+		_ = c.Error(err)
+	}
 }
 
-func (h *Handler) renderLinkPage(ctx context.Context, code, clientAddress string) (string, error) {
+func (h *Handler) buildLinkPage(ctx context.Context, code, clientAddress string) (mail.Message, error) {
 	details, err := h.service.InspectCode(ctx, code, clientAddress)
 	if refusal, isRefusal := errors.AsType[*apierror.Error](err); isRefusal {
-		return buildRefusalPage(refusal, details.Purpose).RenderHTML()
+		return buildRefusalPage(refusal, details.Purpose), nil
 	}
 	if err != nil {
-		return "", err
+		return mail.Message{}, err
 	}
 	page := buildMessage(details, formatCode(code))
 	page.ButtonText, page.ButtonURL = "Open Loggia", deepLinkPrefix+page.Code
-	return page.RenderHTML()
+	return page, nil
 }
 
 func buildRefusalPage(refusal *apierror.Error, purpose Purpose) mail.Message {

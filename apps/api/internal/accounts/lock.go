@@ -25,13 +25,13 @@ type LockedUser struct {
 	hasOtherCenters bool
 }
 
-// LockUser locks the centers of principal and then a user of centerID. The center locks serialize
+// LockManagedUser locks the centers of principal and then a user of centerID. The center locks serialize
 // the changes that could otherwise leave a center without an administrator.
-func LockUser(tx *gorm.DB, principal access.Principal, centerID, userID uuid.UUID) (LockedUser, error) {
+func LockManagedUser(tx *gorm.DB, principal access.Principal, centerID, userID uuid.UUID) (LockedUser, error) {
 	if err := centers.LockCenters(tx, principal.GetCenterIDs()...); err != nil {
 		return LockedUser{}, err
 	}
-	user, err := lockUserRow(selectMembers(tx, centerID), userID)
+	user, err := auth.LockUser(selectMembers(tx, centerID), userID)
 	if err != nil {
 		return LockedUser{}, err
 	}
@@ -47,7 +47,7 @@ func LockUser(tx *gorm.DB, principal access.Principal, centerID, userID uuid.UUI
 // changeManagedUser runs change in a transaction, provided that principal administers every center of the user.
 func (s *Service) changeManagedUser(ctx context.Context, principal access.Principal, centerID, userID uuid.UUID, change func(context.Context, *gorm.DB, auth.User) error) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := LockUser(tx, principal, centerID, userID)
+		user, err := LockManagedUser(tx, principal, centerID, userID)
 		if err != nil {
 			return err
 		}
@@ -56,15 +56,6 @@ func (s *Service) changeManagedUser(ctx context.Context, principal access.Princi
 		}
 		return change(ctx, tx, user.User)
 	})
-}
-
-// lockUserRow locks and reads userID among the users that scope selects.
-func lockUserRow(scope *gorm.DB, userID uuid.UUID) (auth.User, error) {
-	var user auth.User
-	if err := database.LockForUpdate(scope).Where("id = ?", userID).Take(&user).Error; err != nil {
-		return auth.User{}, fmt.Errorf("lock user %s: %w", userID, err)
-	}
-	return user, nil
 }
 
 func updateUserColumns(tx *gorm.DB, userID uuid.UUID, columns map[string]any) error {

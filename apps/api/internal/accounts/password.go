@@ -62,11 +62,11 @@ func (s *Service) RedeemCode(ctx context.Context, code, password, clientAddress 
 
 	var tokens auth.TokenPair
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := lockUserRow(tx, details.UserID); err != nil {
+		if _, err := auth.LockUser(tx, details.UserID); err != nil {
 			return err
 		}
 		// Another request can have used or revoked the code before the lock was granted.
-		if _, err := s.getUsableCode(tx, code); err != nil {
+		if _, err := s.findUsableCode(tx, code); err != nil {
 			return err
 		}
 		if err := tx.Model(&passwordRequest{ID: details.RequestID}).Update("status", requestUsed).Error; err != nil {
@@ -91,7 +91,7 @@ func (s *Service) ChangePassword(ctx context.Context, userID uuid.UUID, currentP
 
 	var tokens auth.TokenPair
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := lockUserRow(tx, userID)
+		user, err := auth.LockUser(tx, userID)
 		if err != nil {
 			return err
 		}

@@ -31,7 +31,7 @@ type UserPatch struct {
 // UpdateProfile applies patch.
 func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, patch ProfilePatch) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := lockUserRow(tx.Where("active = true"), userID)
+		user, err := auth.LockUser(tx.Where("active = true"), userID)
 		if err != nil {
 			return err
 		}

@@ -3,10 +3,8 @@ package auth
 import (
 	"context"
 
-	"loggia/api/internal/centers"
 	"loggia/api/internal/openapi"
 	"loggia/api/internal/platform/access"
-	"loggia/api/internal/platform/convert"
 )
 
 // Handler implements the operations tagged auth.
@@ -47,42 +45,9 @@ func (h *Handler) Logout(ctx context.Context, request openapi.LogoutRequestObjec
 
 // GetCurrentUser handles GET /me.
 func (h *Handler) GetCurrentUser(ctx context.Context, _ openapi.GetCurrentUserRequestObject) (openapi.GetCurrentUserResponseObject, error) {
-	principal := access.GetPrincipal(ctx)
-	profile, err := h.service.GetProfile(ctx, principal)
+	user, err := h.service.GetAPIUser(ctx, access.GetPrincipal(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetCurrentUser200JSONResponse(toAPIUser(principal, profile)), nil
-}
-
-func toAPIUser(principal access.Principal, profile Profile) openapi.User {
-	user := openapi.User{
-		ID:                  profile.ID,
-		Email:               profile.Email,
-		DisplayName:         profile.DisplayName,
-		Role:                openapi.Role(profile.Role),
-		CenterIds:           principal.GetCenterIDs(),
-		PartnerID:           profile.PartnerID,
-		PartnerName:         profile.PartnerName,
-		Active:              profile.Active,
-		PushEnabled:         profile.PushEnabled,
-		EmailEnabled:        profile.EmailEnabled,
-		DeletionRequestedAt: profile.DeletionRequestedAt,
-	}
-	user.Centers = convert.MapSlice(profile.Centers, func(center centers.Center) openapi.Center {
-		membership := principal.GetCenter(center.ID)
-		return openapi.Center{
-			ID:                center.ID,
-			Name:              center.Name,
-			Timezone:          center.Timezone,
-			EmployeeID:        membership.EmployeeID,
-			CanAnswerMessages: membership.CanAnswerMessages,
-			CreatedAt:         center.CreatedAt,
-			Version:           center.Version,
-		}
-	})
-	if len(user.Centers) > 0 {
-		user.EmployeeID = user.Centers[0].EmployeeID
-	}
-	return user
+	return openapi.GetCurrentUser200JSONResponse(user), nil
 }

@@ -66,7 +66,7 @@ func buildLoginLimits(email, clientAddress string) []ratelimit.Limit {
 func (s *Service) startVerifiedSession(ctx context.Context, verifiedUser User) (TokenPair, error) {
 	var tokens TokenPair
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := lockUser(tx, verifiedUser.ID)
+		user, err := LockUser(tx, verifiedUser.ID)
 		if err != nil {
 			return err
 		}

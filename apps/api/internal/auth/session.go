@@ -76,7 +76,7 @@ func RevokeSessions(tx *gorm.DB, userID uuid.UUID) error {
 // lockSession locks the user of a refresh token and then reads the token, so that a rotation
 // cannot outlive a concurrent revocation.
 func (s *Service) lockSession(tx *gorm.DB, secret string) (user User, token refreshToken, err error) {
-	tokenHash := hashSecret(secret)
+	tokenHash := HashSecret(secret)
 	err = database.LockForUpdate(tx).
 		Where("id = (SELECT user_id FROM refresh_tokens WHERE token_hash = ?)", tokenHash).Take(&user).Error
 	if err != nil {
@@ -88,7 +88,7 @@ func (s *Service) lockSession(tx *gorm.DB, secret string) (user User, token refr
 
 func (s *Service) issueTokens(tx *gorm.DB, token refreshToken) (TokenPair, error) {
 	now, secret := s.clock.Now(), rand.Text()
-	token.TokenHash = hashSecret(secret)
+	token.TokenHash = HashSecret(secret)
 	token.ExpiresAt = now.Add(refreshTokenLifetime)
 	if err := tx.Create(&token).Error; err != nil {
 		return TokenPair{}, fmt.Errorf("create refresh token: %w", err)
@@ -97,9 +97,10 @@ func (s *Service) issueTokens(tx *gorm.DB, token refreshToken) (TokenPair, error
 	return TokenPair{AccessToken: accessToken, RefreshToken: secret}, err
 }
 
-func lockUser(tx *gorm.DB, userID uuid.UUID) (User, error) {
+// LockUser locks and reads userID among the users that scope selects.
+func LockUser(scope *gorm.DB, userID uuid.UUID) (User, error) {
 	var user User
-	if err := database.LockForUpdate(tx).Where("id = ?", userID).Take(&user).Error; err != nil {
+	if err := database.LockForUpdate(scope).Where("id = ?", userID).Take(&user).Error; err != nil {
 		return User{}, fmt.Errorf("lock user %s: %w", userID, err)
 	}
 	return user, nil
@@ -109,8 +110,8 @@ func filterBySession(tx *gorm.DB, token refreshToken) *gorm.DB {
 	return tx.Where("user_id = ? AND session_id = ?", token.UserID, token.SessionID)
 }
 
-// hashSecret hashes a random secret, whose entropy makes a salt and a slow hash unnecessary.
-func hashSecret(secret string) string {
+// HashSecret hashes a random secret, whose entropy makes a salt and a slow hash unnecessary.
+func HashSecret(secret string) string {
 	hash := sha256.Sum256([]byte(secret))
 	return hex.EncodeToString(hash[:])
 }

@@ -22,27 +22,39 @@ func NewHandler(service *Service) *Handler {
 // CreateCenter handles POST /centers.
 func (h *Handler) CreateCenter(ctx context.Context, request openapi.CreateCenterRequestObject) (openapi.CreateCenterResponseObject, error) {
 	view, err := h.service.CreateCenter(ctx, access.GetPrincipal(ctx), Center{Name: request.Body.Name, Timezone: request.Body.Timezone})
-	return openapi.CreateCenter201JSONResponse(toAPICenter(view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CreateCenter201JSONResponse(toAPICenter(view)), nil
 }
 
 // UpdateCenter handles PATCH /centers/{centerId}.
 func (h *Handler) UpdateCenter(ctx context.Context, request openapi.UpdateCenterRequestObject) (openapi.UpdateCenterResponseObject, error) {
 	view, err := h.service.UpdateCenter(ctx, access.GetPrincipal(ctx), request.CenterID, CenterPatch(*request.Body))
-	return openapi.UpdateCenter200JSONResponse(toAPICenter(view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdateCenter200JSONResponse(toAPICenter(view)), nil
 }
 
 // ListAdministrators handles GET /centers/{centerId}/administrators.
 func (h *Handler) ListAdministrators(ctx context.Context, request openapi.ListAdministratorsRequestObject) (openapi.ListAdministratorsResponseObject, error) {
 	page, err := h.service.ListAdministrators(ctx, access.GetPrincipal(ctx), request.CenterID,
 		pagination.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
+	if err != nil {
+		return nil, err
+	}
 	items := convert.MapSlice(page.Items, func(item Administrator) openapi.Administrator { return openapi.Administrator(item) })
-	return openapi.ListAdministrators200JSONResponse{Items: items, NextCursor: page.NextCursor}, err
+	return openapi.ListAdministrators200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 // AddAdministrator handles POST /centers/{centerId}/administrators.
 func (h *Handler) AddAdministrator(ctx context.Context, request openapi.AddAdministratorRequestObject) (openapi.AddAdministratorResponseObject, error) {
 	err := h.service.AddAdministrator(ctx, access.GetPrincipal(ctx), request.CenterID, request.Body.UserID)
-	return openapi.AddAdministrator204Response{}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.AddAdministrator204Response{}, nil
 }
 
 func toAPICenter(view CenterView) openapi.Center {

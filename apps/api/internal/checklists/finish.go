@@ -69,7 +69,7 @@ func (s *Service) notifyPartner(ctx context.Context, tx *gorm.DB, principal acce
 	if checklist.PartnerID == nil {
 		return nil
 	}
-	return s.notifications.Notify(ctx, tx, notifications.Input{
+	return s.notifier.Notify(ctx, tx, notifications.Input{
 		CenterID:   checklist.CenterID,
 		ActorID:    principal.UserID,
 		RecordType: openapi.RecordTypeChecklist,

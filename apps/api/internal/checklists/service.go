@@ -26,14 +26,14 @@ var (
 
 // Service implements the checklist rules.
 type Service struct {
-	db            *gorm.DB
-	clock         clock.Clock
-	notifications *notifications.Service
+	db       *gorm.DB
+	clock    clock.Clock
+	notifier *notifications.Service
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, notificationService *notifications.Service) *Service {
-	return &Service{db: db, clock: clock, notifications: notificationService}
+func NewService(db *gorm.DB, clock clock.Clock, notifier *notifications.Service) *Service {
+	return &Service{db: db, clock: clock, notifier: notifier}
 }
 
 // Input describes a new checklist.
@@ -63,12 +63,9 @@ type PointInput struct {
 func (s *Service) CreateChecklist(ctx context.Context, principal access.Principal, centerID uuid.UUID, input Input) (Detail, error) {
 	checklist := Checklist{CenterID: centerID, PremisesID: input.PremisesID, ScheduledDate: input.ScheduledDate, Status: StatusDraft, PointCount: len(input.Labels)}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		premises, err := partners.GetCenterPremises(tx, centerID, input.PremisesID)
+		premises, err := partners.FindCurrentPremises(tx, centerID, input.PremisesID)
 		if err != nil {
 			return err
-		}
-		if premises.Archived {
-			return apierror.InvalidField("premisesId", "This unit is archived. Restore it first.")
 		}
 		if err := checkPartner(tx, centerID, input.PartnerID); err != nil {
 			return err
@@ -154,14 +151,8 @@ func checkPartner(tx *gorm.DB, centerID uuid.UUID, partnerID *uuid.UUID) error {
 	if partnerID == nil {
 		return nil
 	}
-	partner, err := partners.GetCenterPartner(tx, centerID, *partnerID)
-	if err != nil {
-		return err
-	}
-	if partner.Archived {
-		return apierror.InvalidField("partnerId", "This partner is archived. Restore it first.")
-	}
-	return nil
+	_, err := partners.FindCurrentPartner(tx, centerID, *partnerID)
+	return err
 }
 
 func lockUnfinishedChecklist(tx *gorm.DB, centerID, checklistID uuid.UUID) (Checklist, error) {

@@ -173,21 +173,11 @@ func checkOverlap(tx *gorm.DB, contract Contract) error {
 
 // lockPartnerAndPremises locks the records that a new contract refers to and refuses archived ones.
 func lockPartnerAndPremises(tx *gorm.DB, contract Contract) error {
-	partner, err := partners.GetCenterPartner(database.LockForShare(tx), contract.CenterID, contract.PartnerID)
-	if err != nil {
+	if _, err := partners.FindCurrentPartner(database.LockForShare(tx), contract.CenterID, contract.PartnerID); err != nil {
 		return err
 	}
-	if partner.Archived {
-		return apierror.InvalidField("partnerId", "This partner is archived. Restore it first.")
-	}
-	premises, err := partners.GetCenterPremises(database.LockForUpdate(tx), contract.CenterID, contract.PremisesID)
-	if err != nil {
-		return err
-	}
-	if premises.Archived {
-		return apierror.InvalidField("premisesId", "This unit is archived. Restore it first.")
-	}
-	return nil
+	_, err := partners.FindCurrentPremises(database.LockForUpdate(tx), contract.CenterID, contract.PremisesID)
+	return err
 }
 
 // lockContract locks the premises of a contract, which never change, and then the contract.
@@ -196,7 +186,7 @@ func lockContract(tx *gorm.DB, centerID, contractID uuid.UUID) (Contract, error)
 	if err != nil {
 		return Contract{}, err
 	}
-	if _, err := partners.GetCenterPremises(database.LockForUpdate(tx), centerID, contract.PremisesID); err != nil {
+	if _, err := partners.FindPremises(database.LockForUpdate(tx), centerID, contract.PremisesID); err != nil {
 		return Contract{}, err
 	}
 	return findContract(database.LockForUpdate(tx), centerID, contractID)

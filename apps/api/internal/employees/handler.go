@@ -25,7 +25,10 @@ func (h *Handler) ListEmployees(ctx context.Context, request openapi.ListEmploye
 	params := request.Params
 	page, err := h.service.ListEmployees(ctx, access.GetPrincipal(ctx), request.CenterID,
 		EmployeeFilter{Search: params.Q, Active: params.Active}, pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
-	return openapi.ListEmployees200JSONResponse{Items: convert.MapSlice(page.Items, toAPIEmployee), NextCursor: page.NextCursor}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListEmployees200JSONResponse{Items: convert.MapSlice(page.Items, toAPIEmployee), NextCursor: page.NextCursor}, nil
 }
 
 // CreateEmployee handles POST /centers/{centerId}/employees.
@@ -41,13 +44,19 @@ func (h *Handler) CreateEmployee(ctx context.Context, request openapi.CreateEmpl
 		Active:            convert.GetOrDefault(body.Active, true),
 	}
 	view, err := h.service.CreateEmployee(ctx, access.GetPrincipal(ctx), employee, string(body.Email), access.Role(body.Role))
-	return openapi.CreateEmployee201JSONResponse(toAPIEmployee(view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CreateEmployee201JSONResponse(toAPIEmployee(view)), nil
 }
 
 // GetEmployee handles GET /centers/{centerId}/employees/{employeeId}.
 func (h *Handler) GetEmployee(ctx context.Context, request openapi.GetEmployeeRequestObject) (openapi.GetEmployeeResponseObject, error) {
 	view, err := h.service.GetEmployee(ctx, access.GetPrincipal(ctx), request.CenterID, request.EmployeeID)
-	return openapi.GetEmployee200JSONResponse(toAPIEmployee(view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetEmployee200JSONResponse(toAPIEmployee(view)), nil
 }
 
 // UpdateEmployee handles PATCH /centers/{centerId}/employees/{employeeId}.
@@ -66,7 +75,10 @@ func (h *Handler) UpdateEmployee(ctx context.Context, request openapi.UpdateEmpl
 		Phone:             body.Phone,
 		CanAnswerMessages: body.CanAnswerMessages,
 	})
-	return openapi.UpdateEmployee200JSONResponse(toAPIEmployee(view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdateEmployee200JSONResponse(toAPIEmployee(view)), nil
 }
 
 func toAPIEmployee(view EmployeeView) openapi.Employee {

@@ -51,7 +51,7 @@ func (s *Service) ListEmployees(ctx context.Context, principal access.Principal,
 
 // GetEmployee returns one member of the staff of centerID.
 func (s *Service) GetEmployee(ctx context.Context, principal access.Principal, centerID, employeeID uuid.UUID) (EmployeeView, error) {
-	employee, err := getCenterEmployee(s.db.WithContext(ctx), centerID, employeeID)
+	employee, err := findEmployee(s.db.WithContext(ctx), centerID, employeeID)
 	if err != nil {
 		return EmployeeView{}, err
 	}
@@ -62,7 +62,7 @@ func (s *Service) GetEmployee(ctx context.Context, principal access.Principal, c
 	return views[0], nil
 }
 
-func getCenterEmployee(db *gorm.DB, centerID, employeeID uuid.UUID) (Employee, error) {
+func findEmployee(db *gorm.DB, centerID, employeeID uuid.UUID) (Employee, error) {
 	var employee Employee
 	if err := selectEmployees(db, centerID).Where("id = ?", employeeID).Take(&employee).Error; err != nil {
 		return Employee{}, fmt.Errorf("get employee %s: %w", employeeID, err)

@@ -86,15 +86,15 @@ func (s *Service) UpdateEmployee(ctx context.Context, principal access.Principal
 
 // lockEmployee locks the user before the Employee row, so the first read only finds the user's id.
 func lockEmployee(tx *gorm.DB, principal access.Principal, centerID, employeeID uuid.UUID) (accounts.LockedUser, Employee, error) {
-	employee, err := getCenterEmployee(tx, centerID, employeeID)
+	employee, err := findEmployee(tx, centerID, employeeID)
 	if err != nil {
 		return accounts.LockedUser{}, Employee{}, err
 	}
-	user, err := accounts.LockUser(tx, principal, centerID, employee.UserID)
+	user, err := accounts.LockManagedUser(tx, principal, centerID, employee.UserID)
 	if err != nil {
 		return accounts.LockedUser{}, Employee{}, err
 	}
-	employee, err = getCenterEmployee(database.LockForUpdate(tx), centerID, employeeID)
+	employee, err = findEmployee(database.LockForUpdate(tx), centerID, employeeID)
 	return user, employee, err
 }
 

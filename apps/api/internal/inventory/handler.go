@@ -25,7 +25,7 @@ func NewHandler(service *Service) *Handler {
 func (h *Handler) ListInventoryItems(ctx context.Context, request openapi.ListInventoryItemsRequestObject) (openapi.ListInventoryItemsResponseObject, error) {
 	params := request.Params
 	page, err := h.service.ListItems(ctx, request.CenterID,
-		ItemFilter{SearchTerm: params.Q, LowStock: params.LowStock, Archived: convert.GetOrDefault(params.Archived, false)},
+		ItemFilter{Search: params.Q, LowStock: params.LowStock, Archived: convert.GetOrDefault(params.Archived, false)},
 		pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err

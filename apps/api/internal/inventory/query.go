@@ -22,8 +22,8 @@ var (
 
 // ItemFilter narrows a list of items; a nil field does not filter.
 type ItemFilter struct {
-	SearchTerm *string
-	LowStock   *bool
+	Search   *string
+	LowStock *bool
 	// Archived selects the archived items instead of the current ones.
 	Archived bool
 }
@@ -64,7 +64,7 @@ func (s *Service) selectItems(ctx context.Context, centerID uuid.UUID, filter It
 	if filter.LowStock != nil {
 		query = query.Where("low_stock = ?", *filter.LowStock)
 	}
-	return database.FilterBySearch(query, filter.SearchTerm, "name", "sku", "location")
+	return database.FilterBySearch(query, filter.Search, "name", "sku", "location")
 }
 
 func selectMovements(db *gorm.DB, itemID uuid.UUID) *gorm.DB {

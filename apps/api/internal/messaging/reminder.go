@@ -16,7 +16,7 @@ import (
 )
 
 // ReminderJob names the job that notifies a side about messages that stay unread.
-const ReminderJob = "messaging.remind"
+const ReminderJob = "messaging:send_reminders"
 
 const (
 	reminderDelay       = 10 * time.Minute
@@ -64,7 +64,7 @@ func (s *Service) sendReminder(ctx context.Context, tx *gorm.DB, conversationID 
 	if err != nil {
 		return err
 	}
-	return s.notifications.Notify(ctx, tx, notifications.Input{
+	return s.notifier.Notify(ctx, tx, notifications.Input{
 		CenterID:   conversation.CenterID,
 		RecordType: openapi.RecordTypeConversation,
 		RecordID:   conversation.ID,

@@ -22,15 +22,15 @@ var errPartnerArchived = apierror.Conflict("partner_archived", "This store is ar
 
 // Service implements the conversation rules.
 type Service struct {
-	db            *gorm.DB
-	clock         clock.Clock
-	hub           *realtime.Hub
-	notifications *notifications.Service
+	db       *gorm.DB
+	clock    clock.Clock
+	hub      *realtime.Hub
+	notifier *notifications.Service
 }
 
 // NewService returns a Service and registers its reminder job with runner.
-func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, runner *jobs.Runner, notifications *notifications.Service) *Service {
-	service := &Service{db: db, clock: clock, hub: hub, notifications: notifications}
+func NewService(db *gorm.DB, clock clock.Clock, hub *realtime.Hub, runner *jobs.Runner, notifier *notifications.Service) *Service {
+	service := &Service{db: db, clock: clock, hub: hub, notifier: notifier}
 	runner.RegisterPeriodic(ReminderJob, reminderJobInterval, service.sendReminders)
 	return service
 }
@@ -144,7 +144,7 @@ func (s *Service) publishRead(ctx context.Context, tx *gorm.DB, conversation Con
 		return err
 	}
 	if side := conversation.GetSide(isStaff); side.UnreadCount == 0 && side.RemindedSequence > 0 {
-		if err := s.notifications.MarkConversationRead(ctx, tx, conversation.ID, participants.getSideUserIDs(isStaff)); err != nil {
+		if err := s.notifier.MarkConversationRead(ctx, tx, conversation.ID, participants.getSideUserIDs(isStaff)); err != nil {
 			return err
 		}
 	}

@@ -3,7 +3,6 @@ package notifications
 import (
 	"context"
 	"fmt"
-	"net/http"
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
@@ -55,18 +54,16 @@ func ServeRecordPage(c *gin.Context) {
 		_ = c.Error(apierror.NotFound())
 		return
 	}
-	page, err := mail.Message{
+	page := mail.Message{
 		Heading:    "Continue in the app",
 		Paragraphs: []string{"The details are waiting for you in Loggia."},
 		ButtonText: "Open Loggia",
 		ButtonURL:  "loggia://" + buildRecordPath(centerID, recordType, recordID),
 		Footer:     "Nothing happens? Open this link on the phone where Loggia is installed.",
-	}.RenderHTML()
-	if err != nil {
-		_ = c.Error(err)
-		return
 	}
-	c.Data(http.StatusOK, "text/html; charset=utf-8", []byte(page))
+	if err := page.WritePage(c.Writer); err != nil {
+		_ = c.Error(err)
+	}
 }
 
 func buildRecordPath(centerID uuid.UUID, recordType openapi.RecordType, recordID uuid.UUID) string {

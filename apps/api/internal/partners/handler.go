@@ -25,8 +25,11 @@ func (h *Handler) ListPartners(ctx context.Context, request openapi.ListPartners
 	principal, params := access.GetPrincipal(ctx), request.Params
 	filter := PartnerFilter{Search: params.Q, Archived: convert.GetOrDefault(params.Archived, false)}
 	page, err := h.service.ListPartners(ctx, principal, request.CenterID, filter, pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
+	if err != nil {
+		return nil, err
+	}
 	items := convert.MapSlice(page.Items, func(view PartnerView) openapi.Partner { return toAPIPartner(principal, view) })
-	return openapi.ListPartners200JSONResponse{Items: items, NextCursor: page.NextCursor}, err
+	return openapi.ListPartners200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
 // CreatePartner handles POST /centers/{centerId}/partners.
@@ -40,27 +43,39 @@ func (h *Handler) CreatePartner(ctx context.Context, request openapi.CreatePartn
 		ContactPhone: convert.GetOrDefault(body.ContactPhone, ""),
 		ContactEmail: convert.GetOrDefault(body.ContactEmail, ""),
 	})
-	return openapi.CreatePartner201JSONResponse(toAPIPartner(principal, view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CreatePartner201JSONResponse(toAPIPartner(principal, view)), nil
 }
 
 // GetPartner handles GET /centers/{centerId}/partners/{partnerId}.
 func (h *Handler) GetPartner(ctx context.Context, request openapi.GetPartnerRequestObject) (openapi.GetPartnerResponseObject, error) {
 	principal := access.GetPrincipal(ctx)
 	view, err := h.service.GetPartner(ctx, principal, request.CenterID, request.PartnerID)
-	return openapi.GetPartner200JSONResponse(toAPIPartner(principal, view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetPartner200JSONResponse(toAPIPartner(principal, view)), nil
 }
 
 // UpdatePartner handles PATCH /centers/{centerId}/partners/{partnerId}.
 func (h *Handler) UpdatePartner(ctx context.Context, request openapi.UpdatePartnerRequestObject) (openapi.UpdatePartnerResponseObject, error) {
 	principal := access.GetPrincipal(ctx)
 	view, err := h.service.UpdatePartner(ctx, principal, request.CenterID, request.PartnerID, PartnerPatch(*request.Body))
-	return openapi.UpdatePartner200JSONResponse(toAPIPartner(principal, view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdatePartner200JSONResponse(toAPIPartner(principal, view)), nil
 }
 
 // InvitePartnerUser handles POST /centers/{centerId}/partners/{partnerId}/users.
 func (h *Handler) InvitePartnerUser(ctx context.Context, request openapi.InvitePartnerUserRequestObject) (openapi.InvitePartnerUserResponseObject, error) {
 	account, err := h.service.InviteUser(ctx, request.CenterID, request.PartnerID, string(request.Body.Email), request.Body.DisplayName)
-	return openapi.InvitePartnerUser201JSONResponse(accounts.ToAPIAccount(account)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.InvitePartnerUser201JSONResponse(accounts.ToAPIAccount(account)), nil
 }
 
 // ListPremises handles GET /centers/{centerId}/premises.
@@ -74,7 +89,10 @@ func (h *Handler) ListPremises(ctx context.Context, request openapi.ListPremises
 	}
 	page, err := h.service.ListPremises(ctx, access.GetPrincipal(ctx), request.CenterID, filter,
 		pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
-	return openapi.ListPremises200JSONResponse{Items: convert.MapSlice(page.Items, toAPIPremises), NextCursor: page.NextCursor}, err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListPremises200JSONResponse{Items: convert.MapSlice(page.Items, toAPIPremises), NextCursor: page.NextCursor}, nil
 }
 
 // CreatePremises handles POST /centers/{centerId}/premises.
@@ -83,19 +101,28 @@ func (h *Handler) CreatePremises(ctx context.Context, request openapi.CreatePrem
 	view, err := h.service.CreatePremises(ctx, access.GetPrincipal(ctx), Premises{
 		CenterID: request.CenterID, UnitCode: body.UnitCode, Floor: body.Floor, AreaM2: body.AreaM2, PartnerID: body.PartnerID,
 	})
-	return openapi.CreatePremises201JSONResponse(toAPIPremises(view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CreatePremises201JSONResponse(toAPIPremises(view)), nil
 }
 
 // GetPremises handles GET /centers/{centerId}/premises/{premisesId}.
 func (h *Handler) GetPremises(ctx context.Context, request openapi.GetPremisesRequestObject) (openapi.GetPremisesResponseObject, error) {
 	view, err := h.service.GetPremises(ctx, access.GetPrincipal(ctx), request.CenterID, request.PremisesID)
-	return openapi.GetPremises200JSONResponse(toAPIPremises(view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetPremises200JSONResponse(toAPIPremises(view)), nil
 }
 
 // UpdatePremises handles PATCH /centers/{centerId}/premises/{premisesId}.
 func (h *Handler) UpdatePremises(ctx context.Context, request openapi.UpdatePremisesRequestObject) (openapi.UpdatePremisesResponseObject, error) {
 	view, err := h.service.UpdatePremises(ctx, access.GetPrincipal(ctx), request.CenterID, request.PremisesID, PremisesPatch(*request.Body))
-	return openapi.UpdatePremises200JSONResponse(toAPIPremises(view)), err
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdatePremises200JSONResponse(toAPIPremises(view)), nil
 }
 
 func toAPIPartner(principal access.Principal, view PartnerView) openapi.Partner {

@@ -49,7 +49,7 @@ func (s *Service) UpdatePremises(ctx context.Context, principal access.Principal
 		if err := lockCurrentPartner(tx, centerID, convert.GetNullableOrDefault(patch.PartnerID, nil)); err != nil {
 			return err
 		}
-		stored, err := GetCenterPremises(database.LockForUpdate(tx), centerID, premisesID)
+		stored, err := FindPremises(database.LockForUpdate(tx), centerID, premisesID)
 		if err != nil {
 			return err
 		}

@@ -68,7 +68,7 @@ func (s *Service) UpdatePartner(ctx context.Context, principal access.Principal,
 		if err := centers.LockCenters(tx, centerID); err != nil {
 			return err
 		}
-		stored, err := GetCenterPartner(database.LockForUpdate(tx), centerID, partnerID)
+		stored, err := FindPartner(database.LockForUpdate(tx), centerID, partnerID)
 		if err != nil {
 			return err
 		}
@@ -133,7 +133,7 @@ func lockCurrentPartner(tx *gorm.DB, centerID uuid.UUID, partnerID *uuid.UUID) e
 	if partnerID == nil {
 		return nil
 	}
-	partner, err := GetCenterPartner(database.LockForShare(tx), centerID, *partnerID)
+	partner, err := FindPartner(database.LockForShare(tx), centerID, *partnerID)
 	if partner.Archived {
 		return accounts.ErrPartnerArchived
 	}

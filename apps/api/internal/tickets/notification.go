@@ -32,7 +32,7 @@ func (s *Service) notifyNewTicket(ctx context.Context, tx *gorm.DB, ticket Ticke
 	if ticket.PartnerName != nil {
 		title = "New ticket from " + *ticket.PartnerName
 	}
-	return s.notifications.Notify(ctx, tx, notifications.Input{
+	return s.notifier.Notify(ctx, tx, notifications.Input{
 		CenterID:   ticket.CenterID,
 		ActorID:    ticket.CreatedBy,
 		RecordType: openapi.RecordTypeTicket,
@@ -50,7 +50,7 @@ func (s *Service) notifyTransition(ctx context.Context, tx *gorm.DB, ticket Tick
 	}
 	audience := buildRequesterAudience(ticket)
 	audience.Admins = change.action == ActionReopened
-	return s.notifications.Notify(ctx, tx, notifications.Input{
+	return s.notifier.Notify(ctx, tx, notifications.Input{
 		CenterID:   ticket.CenterID,
 		ActorID:    convert.GetOrDefault(change.actorID, uuid.Nil),
 		RecordType: openapi.RecordTypeTicket,
@@ -75,7 +75,7 @@ func (s *Service) notifyComment(ctx context.Context, tx *gorm.DB, principal acce
 		audience.UserIDs = append(audience.UserIDs, assigneeUserIDs...)
 		audience.Admins = len(assigneeUserIDs) == 0
 	}
-	return s.notifications.Notify(ctx, tx, notifications.Input{
+	return s.notifier.Notify(ctx, tx, notifications.Input{
 		CenterID:   ticket.CenterID,
 		ActorID:    principal.UserID,
 		RecordType: openapi.RecordTypeTicket,
@@ -98,7 +98,7 @@ func (s *Service) notifyAssignee(ctx context.Context, tx *gorm.DB, principal acc
 	if assignee == nil {
 		return nil
 	}
-	return s.notifications.Notify(ctx, tx, notifications.Input{
+	return s.notifier.Notify(ctx, tx, notifications.Input{
 		CenterID:   task.CenterID,
 		ActorID:    principal.UserID,
 		RecordType: openapi.RecordTypeTask,

@@ -17,14 +17,14 @@ import (
 
 // Service implements the ticket and task rules.
 type Service struct {
-	db            *gorm.DB
-	clock         clock.Clock
-	notifications *notifications.Service
+	db       *gorm.DB
+	clock    clock.Clock
+	notifier *notifications.Service
 }
 
 // NewService returns a Service and registers its periodic job with runner.
-func NewService(db *gorm.DB, clock clock.Clock, runner *jobs.Runner, notificationService *notifications.Service) *Service {
-	service := &Service{db: db, clock: clock, notifications: notificationService}
+func NewService(db *gorm.DB, clock clock.Clock, runner *jobs.Runner, notifier *notifications.Service) *Service {
+	service := &Service{db: db, clock: clock, notifier: notifier}
 	runner.RegisterPeriodic(AutoCloseJob, autoCloseInterval, service.closeResolvedTickets)
 	return service
 }

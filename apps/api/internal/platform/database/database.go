@@ -15,7 +15,7 @@ import (
 	"gorm.io/gorm"
 
 	"loggia/api/internal/platform/clock"
-	"loggia/api/internal/platform/jobs/aftercommit"
+	"loggia/api/internal/platform/database/aftercommit"
 )
 
 const (

@@ -8,8 +8,6 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 )
 
-const secondsPerDay = 24 * 60 * 60
-
 // Date is a calendar date without a timezone, stored in a date column and comparable with ==.
 type Date struct {
 	midnightUTC time.Time
@@ -29,11 +27,6 @@ func (d Date) ToAPIDate() types.Date { return types.Date{Time: d.midnightUTC} }
 
 // AddDays returns the date dayCount days after d.
 func (d Date) AddDays(dayCount int) Date { return NewDate(d.midnightUTC.AddDate(0, 0, dayCount)) }
-
-// CountDaysUntil returns the number of days from d to other, negative when other is earlier.
-func (d Date) CountDaysUntil(other Date) int {
-	return int((other.midnightUTC.Unix() - d.midnightUTC.Unix()) / secondsPerDay)
-}
 
 // Before reports whether d is earlier than other.
 func (d Date) Before(other Date) bool { return d.midnightUTC.Before(other.midnightUTC) }

@@ -15,7 +15,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
-	"loggia/api/internal/platform/jobs/aftercommit"
+	"loggia/api/internal/platform/database/aftercommit"
 )
 
 const (

@@ -32,7 +32,7 @@ type Message struct {
 	Footer    string
 }
 
-// RenderHTML returns m as an HTML document, which also serves as the page behind an e-mail's link.
+// RenderHTML returns m as an HTML document.
 func (m Message) RenderHTML() (string, error) {
 	var document strings.Builder
 	if err := layout.Execute(&document, m); err != nil {

@@ -15,7 +15,7 @@ import (
 )
 
 // JobPrefix starts the name of each kind's delivery job. With a job per kind, a backlog of one delays no other.
-const JobPrefix = "mail.deliver."
+const JobPrefix = "mail:deliver_"
 
 const (
 	sweepInterval   = 10 * time.Second
@@ -34,11 +34,8 @@ const leaseStatement = `
 		ORDER BY next_attempt_at, id LIMIT 1 FOR UPDATE SKIP LOCKED)
 	RETURNING id, kind, reference_id, attempt_count`
 
-// ErrDeclined is returned by a Composer whose mail is no longer needed.
-var ErrDeclined = errors.New("composer declined to send")
-
 // Composer builds the mail about referenceID before each attempt; tx commits before the mail is sent.
-// Returning ErrDeclined or gorm.ErrRecordNotFound discards the mail, and any other error retries it.
+// Returning gorm.ErrRecordNotFound discards the mail, and any other error retries it.
 type Composer func(ctx context.Context, tx *gorm.DB, referenceID uuid.UUID) (Message, error)
 
 // Outbox stores mail requests in PostgreSQL and delivers each at least once.
@@ -118,7 +115,7 @@ func (o *Outbox) recordAttempt(ctx context.Context, entry outboxEntry, sendErr e
 	db := o.db.WithContext(ctx)
 	attributes := []any{"kind", entry.Kind, "referenceId", entry.ReferenceID, "attemptCount", entry.AttemptCount, "error", sendErr}
 	switch {
-	case sendErr == nil, errors.Is(sendErr, ErrDeclined), errors.Is(sendErr, gorm.ErrRecordNotFound):
+	case sendErr == nil, errors.Is(sendErr, gorm.ErrRecordNotFound):
 	case errors.Is(sendErr, ErrRecipientRejected), entry.AttemptCount >= maxAttemptCount:
 		o.logger.Error("mail is undeliverable", attributes...)
 	default:

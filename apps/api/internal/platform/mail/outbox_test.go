@@ -119,9 +119,9 @@ func TestOutbox_RetriesEntryWithExpiredLease(t *testing.T) {
 	assert.Len(t, f.server.ListMail(recipient), 1)
 }
 
-func TestOutbox_DiscardsDeclinedMail(t *testing.T) {
+func TestOutbox_DiscardsMailWhoseRecordIsMissing(t *testing.T) {
 	f := newFixture(t)
-	f.setComposerResult(mail.Message{To: recipient}, mail.ErrDeclined)
+	f.setComposerResult(mail.Message{To: recipient}, gorm.ErrRecordNotFound)
 	f.enqueueMail()
 
 	f.runSweep()

@@ -14,7 +14,7 @@ import (
 	"gorm.io/gorm"
 
 	"loggia/api/internal/platform/clock"
-	"loggia/api/internal/platform/jobs/aftercommit"
+	"loggia/api/internal/platform/database/aftercommit"
 )
 
 // Event addresses one frame to the sockets of some users.

@@ -6,7 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"loggia/api/internal/platform/jobs/aftercommit"
+	"loggia/api/internal/platform/database/aftercommit"
 	"loggia/api/internal/testutil"
 )
 
