@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"io"
 	"log/slog"
-	"net/url"
 	"strings"
 	"unicode/utf8"
 
@@ -17,6 +16,7 @@ import (
 	"loggia/api/internal/centers"
 	"loggia/api/internal/employees"
 	"loggia/api/internal/platform/clock"
+	"loggia/api/internal/platform/config"
 	"loggia/api/internal/platform/database"
 	"loggia/api/internal/platform/validation"
 )
@@ -24,8 +24,8 @@ import (
 const maxNameLength = 120
 
 type createAdminConfig struct {
-	DatabaseURL string  `env:"DATABASE_URL,notEmpty"`
-	PublicURL   url.URL `env:"PUBLIC_URL,notEmpty"`
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+	PublicURL   string `env:"PUBLIC_URL,notEmpty"`
 }
 
 // createAdmin applies pending migrations, creates a center with its administrator and writes the invite link to output.
@@ -41,8 +41,9 @@ func createAdmin(ctx context.Context, arguments []string, environment map[string
 	if err != nil {
 		return err
 	}
-	if settings.PublicURL.Host == "" {
-		return fmt.Errorf("PUBLIC_URL %q is not an absolute URL", &settings.PublicURL)
+	publicURL, err := config.NormalizePublicURL(settings.PublicURL)
+	if err != nil {
+		return err
 	}
 
 	db, err := database.Open(database.Options{URL: settings.DatabaseURL, Clock: clock.System{}, Logger: logger})
@@ -62,7 +63,7 @@ func createAdmin(ctx context.Context, arguments []string, environment map[string
 	if !isCreated {
 		summary = fmt.Sprintf("%s was already invited, so no center was created and the earlier link is revoked.", input.Email)
 	}
-	link := accounts.BuildLink(strings.TrimRight(settings.PublicURL.String(), "/"), code)
+	link := accounts.BuildLink(publicURL, code)
 	_, err = fmt.Fprintf(output, "%s\nOpen this link on the phone within 7 days to set the password:\n%s\n", summary, link)
 	return err
 }

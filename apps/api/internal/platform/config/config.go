@@ -33,16 +33,23 @@ func Parse(environment map[string]string) (Config, error) {
 	if len(config.JWTSecret) < minJWTSecretBytes {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(config.JWTSecret), minJWTSecretBytes)
 	}
-	if publicURL, err := url.Parse(config.PublicURL); err != nil || publicURL.Host == "" {
-		return Config{}, fmt.Errorf("PUBLIC_URL %q is not an absolute URL", config.PublicURL)
+	if config.PublicURL, err = NormalizePublicURL(config.PublicURL); err != nil {
+		return Config{}, err
 	}
 	// The file driver ignores the host, so file://var/media would store files in /media.
 	if mediaURL, err := url.Parse(config.MediaURL); err == nil && mediaURL.Scheme == "file" && (mediaURL.Host != "" || mediaURL.Path == "") {
 		return Config{}, fmt.Errorf("MEDIA_URL %q is not an absolute path such as file:///var/lib/loggia/media", config.MediaURL)
 	}
-	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	for index, proxy := range config.TrustedProxies {
 		config.TrustedProxies[index] = strings.TrimSpace(proxy)
 	}
 	return config, nil
+}
+
+// NormalizePublicURL returns publicURL without trailing slashes, or an error when it is not absolute.
+func NormalizePublicURL(publicURL string) (string, error) {
+	if parsed, err := url.Parse(publicURL); err != nil || parsed.Host == "" {
+		return "", fmt.Errorf("PUBLIC_URL %q is not an absolute URL", publicURL)
+	}
+	return strings.TrimRight(publicURL, "/"), nil
 }
