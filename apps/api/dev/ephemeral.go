@@ -24,7 +24,7 @@ func selectEphemeralDatabase(environment map[string]string) (func(), error) {
 	fmt.Println("Ephemeral database:", databaseURL)
 
 	return func() {
-		if err := database.ExecuteOnServer(context.Background(), databaseURL.String(), "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)"); err != nil {
+		if err := database.DropIfExists(context.Background(), databaseURL.String()); err != nil {
 			fmt.Fprintf(os.Stderr, "drop database %s: %v\n", name, err)
 		}
 	}, nil

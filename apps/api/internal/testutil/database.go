@@ -40,9 +40,7 @@ func CreateDatabase(t testing.TB) string {
 	databaseURL, err := buildDatabaseURL(name)
 	require.NoError(t, err)
 	require.NoError(t, database.ExecuteOnServer(t.Context(), databaseURL, "CREATE DATABASE "+name+" TEMPLATE "+templateName))
-	t.Cleanup(func() {
-		assert.NoError(t, database.ExecuteOnServer(context.Background(), databaseURL, "DROP DATABASE "+name))
-	})
+	t.Cleanup(func() { assert.NoError(t, database.DropIfExists(context.Background(), databaseURL)) })
 	return databaseURL
 }
 

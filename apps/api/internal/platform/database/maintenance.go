@@ -50,6 +50,16 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	return nil
 }
 
+// DropIfExists drops the database that databaseURL names, whose connections must be closed.
+// It omits WITH (FORCE), which only a superuser may use while an autovacuum worker is attached.
+func DropIfExists(ctx context.Context, databaseURL string) error {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	return ExecuteOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS "+pgx.Identifier{connectionConfig.Database}.Sanitize())
+}
+
 // HasDatabase reports whether the server of connection has a database called name.
 func HasDatabase(ctx context.Context, connection *pgx.Conn, name string) (bool, error) {
 	var exists bool
