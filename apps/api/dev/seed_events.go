@@ -71,7 +71,7 @@ func buildEventSamples(data *sampleData) []eventSample {
 		}},
 		{firstStore: 12, event: events.Event{
 			Title: "Night market", Place: "Central atrium",
-			Description: "Late opening with live music and food stalls. Each store gets a table, two chairs and a power outlet. Set-up starts at 17:00.",
+			Description: "Late opening with live music and food stalls. Each store gets a table, two chairs and a power outlet. Set-up starts at 5 pm.",
 			StartAt:     data.getLocalTime(5, 19, 0), EndAt: data.getLocalTime(6, 1, 0),
 			Capacity: new(12), RegisteredCount: 10, Published: true,
 		}},
