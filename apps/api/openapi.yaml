@@ -1855,6 +1855,31 @@ paths:
               schema: {type: string}
         default: {$ref: '#/components/responses/Problem'}
 
+  /open/centers/{centerId}/{recordType}/{recordId}:
+    get:
+      operationId: getRecordPage
+      tags: [unbound]
+      summary: Show the page that a notification mail links to
+      description: Opens the record in the app by deep link. It reads no data, so it answers 200 for any well-formed ids.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/CenterId'
+        - name: recordType
+          in: path
+          required: true
+          schema: {$ref: '#/components/schemas/RecordType'}
+        - name: recordId
+          in: path
+          required: true
+          schema: {type: string, format: uuid}
+      responses:
+        '200':
+          description: OK
+          content:
+            text/html:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Problem'}
+
   /ws:
     get:
       operationId: openWebSocket

@@ -41,6 +41,7 @@ var expectedStatuses = map[string][len(callers)]int{
 	"inspectAccountCode":   {200, 200, 200, 200, 200, 200, 200, 200},
 	"redeemAccountCode":    {200, 200, 200, 200, 200, 200, 200, 200},
 	"getAccountLinkPage":   {200, 200, 200, 200, 200, 200, 200, 200},
+	"getRecordPage":        {200, 200, 200, 200, 200, 200, 200, 200},
 
 	"getCurrentUser":          {200, 200, 200, 200, 200, 200, 403, 401},
 	"updateProfile":           {200, 200, 200, 200, 200, 200, 403, 401},
@@ -168,6 +169,10 @@ func TestEveryOperation_HidesRecordOfOtherCenterInPath(t *testing.T) {
 	server := testutil.NewServer(t)
 
 	for _, operation := range listOperations() {
+		// This page only repeats its path as a deep link and reads no record.
+		if operation.id == "getRecordPage" {
+			continue
+		}
 		scenario := newScenario(t, server)
 		for placeholder, foreignID := range newScenario(t, server).buildRequest(operation.id).pathValues {
 			request := scenario.buildRequest(operation.id)

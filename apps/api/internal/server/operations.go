@@ -32,7 +32,6 @@ var loadOperations = sync.OnceValues(func() (map[routeKey]operation, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load embedded OpenAPI document: %w", err)
 	}
-	ginPathReplacer := strings.NewReplacer("{", ":", "}", "")
 	operations := map[routeKey]operation{}
 	for path, pathItem := range spec.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
@@ -40,11 +39,16 @@ var loadOperations = sync.OnceValues(func() (map[routeKey]operation, error) {
 			if !parsed.isPublic && len(parsed.roles) == 0 {
 				return nil, fmt.Errorf("operation %s %s has neither x-roles nor empty security", method, path)
 			}
-			operations[routeKey{method, ginPathReplacer.Replace(path)}] = parsed
+			operations[routeKey{method, toGinPath(path)}] = parsed
 		}
 	}
 	return operations, nil
 })
+
+// toGinPath converts an OpenAPI path template such as /media/{mediaKey} to /media/:mediaKey.
+func toGinPath(pathTemplate string) string {
+	return strings.NewReplacer("{", ":", "}", "").Replace(pathTemplate)
+}
 
 func parseOperation(pathItem *openapi3.PathItem, definition *openapi3.Operation) operation {
 	parsed := operation{

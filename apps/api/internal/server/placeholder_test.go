@@ -32,6 +32,10 @@ func (s *scenario) resolvePlaceholder(placeholder string, actor testutil.Actor) 
 		return rand.Text()[:12]
 	case "{newId}":
 		return uuid.NewString()
+	case "{recordType}":
+		return "ticket"
+	case "{recordId}":
+		return s.getRecordID("{ticketId}")
 	case "{email}":
 		return actor.User.Email
 	case "{password}":

@@ -9,12 +9,15 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gin-gonic/gin"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"loggia/api/internal/platform/access"
 	"loggia/api/internal/platform/apierror"
+	"loggia/api/internal/platform/convert"
+	"loggia/api/internal/platform/jobs"
 )
 
 // serveRawRoute mounts route at POST /raw, where the token "valid" authenticates a user called Ana.
@@ -74,4 +77,14 @@ func TestPanic_BecomesProblemDocument(t *testing.T) {
 	recorder := serveRawRoute(t, route, httptest.NewRequest(http.MethodPost, "/raw", nil))
 
 	assert.JSONEq(t, `{"status": 500, "code": "internal_error", "title": "Something went wrong on our side"}`, recorder.Body.String())
+}
+
+func TestRawRoutes_AreDocumented(t *testing.T) {
+	spec, err := openapi3.NewLoader().LoadFromFile("../../openapi.yaml")
+	require.NoError(t, err)
+	documentedPaths := convert.MapSlice(spec.Paths.InMatchingOrder(), toGinPath)
+
+	for _, route := range wireApplication(Dependencies{Jobs: jobs.NewRunner(nil, "", nil)}).rawRoutes {
+		assert.Contains(t, documentedPaths, route.path)
+	}
 }
