@@ -27,7 +27,7 @@ func NewHandler(service *Service) *Handler {
 func (h *Handler) ListContracts(ctx context.Context, request openapi.ListContractsRequestObject) (openapi.ListContractsResponseObject, error) {
 	params := request.Params
 	page, err := h.service.ListContracts(ctx, access.GetPrincipal(ctx), request.CenterID,
-		ContractFilter{Status: params.Status, PremisesID: params.PremisesID, SearchTerm: params.Q},
+		ContractFilter{Status: params.Status, PremisesID: params.PremisesID, Search: params.Q},
 		pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return nil, err

@@ -36,7 +36,7 @@ var contractKeyset = pagination.NewKeyset("sort_key", "id", pagination.Ascending
 type ContractFilter struct {
 	Status     *openapi.ContractStatus
 	PremisesID *uuid.UUID
-	SearchTerm *string
+	Search     *string
 }
 
 // ListContracts returns a page of the contracts that principal may see: current ones by end date, then ended ones.
@@ -48,7 +48,7 @@ func (s *Service) ListContracts(ctx context.Context, principal access.Principal,
 	if filter.PremisesID != nil {
 		query = query.Where("premises_id = ?", *filter.PremisesID)
 	}
-	query = database.FilterBySearch(query, filter.SearchTerm, "partner_name", "unit_code", "brand", "trade_category")
+	query = database.FilterBySearch(query, filter.Search, "partner_name", "unit_code", "brand", "trade_category")
 	return pagination.FindPage(query, contractKeyset, request)
 }
 
