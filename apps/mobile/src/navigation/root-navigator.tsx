@@ -1,13 +1,8 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type Theme,
-  useNavigation,
-} from "@react-navigation/native"
-import { type ReactNode, type RefObject, useEffect, useRef, useState } from "react"
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native"
+import { type ReactNode, useRef, useState } from "react"
 import { useStore } from "zustand"
 import { useSession } from "@/api/session-context"
-import type { RouteParams } from "@/lib/routes"
+import { DeferredRouteContext, type DeferredRouteRef } from "@/lib/deferred-route"
 import { usePalette, useThemeName } from "@/theme/use-palette"
 import { createSignedOutLinking, signedInLinking } from "./linking"
 import { ScreenStack } from "./screen-stack"
@@ -30,24 +25,12 @@ function useNavigationTheme(): Theme {
   }
 }
 
-type RecordLinkRef = RefObject<RouteParams["RecordLink"] | null>
-
-/** Opens the record whose link arrived before sign-in. */
-function DeferredRecordLink({ linkRef }: { linkRef: RecordLinkRef }): ReactNode {
-  const navigation = useNavigation()
-  useEffect(() => {
-    if (linkRef.current) navigation.navigate("RecordLink", linkRef.current)
-    linkRef.current = null
-  }, [linkRef, navigation])
-  return null
-}
-
 export function RootNavigator(): ReactNode {
   const user = useStore(useSession().store, (state) => state.user)
-  const deferredLinkRef: RecordLinkRef = useRef(null)
+  const deferredRouteRef: DeferredRouteRef = useRef(null)
   const [signedOutLinking] = useState(() =>
     createSignedOutLinking((params) => {
-      deferredLinkRef.current = params
+      deferredRouteRef.current = { name: "RecordLink", params }
     }),
   )
   return (
@@ -55,14 +38,15 @@ export function RootNavigator(): ReactNode {
       theme={useNavigationTheme()}
       linking={user ? signedInLinking : signedOutLinking}
     >
-      {user ? (
-        <SignedInProviders key={user.id} user={user}>
-          <ScreenStack screens={getSignedInScreens(user.role)} />
-          <DeferredRecordLink linkRef={deferredLinkRef} />
-        </SignedInProviders>
-      ) : (
-        <ScreenStack screens={SIGNED_OUT_SCREENS} />
-      )}
+      <DeferredRouteContext value={deferredRouteRef}>
+        {user ? (
+          <SignedInProviders key={user.id} user={user}>
+            <ScreenStack screens={getSignedInScreens(user.role)} />
+          </SignedInProviders>
+        ) : (
+          <ScreenStack screens={SIGNED_OUT_SCREENS} />
+        )}
+      </DeferredRouteContext>
     </NavigationContainer>
   )
 }

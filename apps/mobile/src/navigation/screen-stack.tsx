@@ -1,10 +1,12 @@
+import { CommonActions, useNavigation } from "@react-navigation/native"
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack"
-import type { ComponentType, ReactNode } from "react"
+import { type ComponentType, type ReactNode, useEffect } from "react"
 import { useReducedMotion } from "react-native-reanimated"
 import { SheetHost } from "@/components/ui/sheet-host"
+import { useDeferredRouteRef } from "@/lib/deferred-route"
 import type { RouteParams, ScreenDefinition } from "@/lib/routes"
 
 const Stack = createNativeStackNavigator<RouteParams>()
@@ -18,6 +20,16 @@ const FORM_OPTIONS: NativeStackNavigationOptions = {
 
 export function ScreenStack({ screens }: { screens: ScreenDefinition[] }): ReactNode {
   const isMotionReduced = useReducedMotion()
+  const navigation = useNavigation()
+  const deferredRouteRef = useDeferredRouteRef()
+
+  useEffect(() => {
+    const route = deferredRouteRef.current
+    if (!route || !screens.some(({ name }) => name === route.name)) return
+    deferredRouteRef.current = null
+    navigation.dispatch(CommonActions.navigate(route.name, route.params))
+  }, [deferredRouteRef, navigation, screens])
+
   return (
     <SheetHost>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,20 +1,19 @@
-import { NavigationContainerRefContext } from "@react-navigation/native"
-import { type ReactNode, useContext } from "react"
+import type { ReactNode } from "react"
 import { useCurrentUser, useSession } from "@/api/session-context"
 import { Button } from "@/components/ui/button"
 import { AuthNoticeScreen } from "@/features/auth/auth-layout"
+import { useDeferredRouteRef } from "@/lib/deferred-route"
 import type { ScreenProps } from "@/lib/routes"
 
 /** What an invite or reset link opens while a user is signed in. */
 export function AccountLinkScreen({ route, navigation }: ScreenProps<"AccountLink">): ReactNode {
   const session = useSession()
   const { email } = useCurrentUser()
-  // Signing out unmounts this screen's stack; the container remains.
-  const navigationContainer = useContext(NavigationContainerRefContext)
+  const deferredRouteRef = useDeferredRouteRef()
 
   async function continueSignedOut(): Promise<void> {
+    deferredRouteRef.current = { name: "SetPassword", params: route.params }
     await session.signOut()
-    navigationContainer?.navigate("SetPassword", route.params)
   }
 
   return (
