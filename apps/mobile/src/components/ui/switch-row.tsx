@@ -22,6 +22,8 @@ export function SwitchRow({ label, caption, value, onChange }: SwitchRowProps): 
           <Switch
             // A native Switch ignores aria-label.
             accessibilityLabel={label}
+            accessible
+            accessibilityState={{ checked: value }}
             value={value}
             onValueChange={onChange}
             hitSlop={12}
