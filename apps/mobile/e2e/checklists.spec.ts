@@ -84,13 +84,28 @@ test("60 points with 30 photos, run offline with a restart halfway, arrive once"
   )
 })
 
+/** react-native-sortables ignores a touch until it has positioned each row absolutely. */
+async function hoverFirstDragHandle(app: AppPage) {
+  const handle = app.getButton("Reorder point 1")
+  const isRowPositioned = (element: Element) => {
+    let ancestor = element
+    while (ancestor.querySelectorAll('[aria-label^="Reorder point"]').length < 2) {
+      if (getComputedStyle(ancestor).position === "absolute") return true
+      ancestor = ancestor.parentElement
+    }
+    return false
+  }
+  await expect.poll(() => handle.evaluate(isRowPositioned)).toBe(true)
+  await handle.hover()
+}
+
 test("dragging a point reorders a draft", async ({ server, openApp }) => {
   const admin = await server.createClient("admin")
   const { id } = await createChecklist(admin)
   const app = await openApp("admin", `/checklists/${id}`)
   await app.pressButton("Edit")
 
-  await app.getButton("Reorder point 1").hover()
+  await hoverFirstDragHandle(app)
   const target = await app.getButton("Reorder point 3").boundingBox()
   await app.page.mouse.down()
   await app.page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 120 })
@@ -112,7 +127,7 @@ test("dragging a point to the edge scrolls the form", async ({ server, openApp }
   const app = await openApp("admin", `/checklists/${id}`)
   await app.pressButton("Edit")
 
-  await app.getButton("Reorder point 1").hover()
+  await hoverFirstDragHandle(app)
   const footerButton = await app.getButton("Save").boundingBox()
   await app.page.mouse.down()
   await app.page.mouse.move(footerButton.x, footerButton.y, { steps: 200 })
