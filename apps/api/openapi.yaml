@@ -447,6 +447,24 @@ paths:
               schema: {$ref: '#/components/schemas/Premises'}
         default: {$ref: '#/components/responses/Problem'}
 
+  /centers/{centerId}/premises-counts:
+    parameters:
+      - {$ref: '#/components/parameters/CenterId'}
+    get:
+      operationId: countPremises
+      tags: [partners]
+      summary: Count premises by occupancy
+      x-roles: [admin]
+      parameters:
+        - {$ref: '#/components/parameters/Search'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PremisesCounts'}
+        default: {$ref: '#/components/responses/Problem'}
+
   /centers/{centerId}/premises/{premisesId}:
     parameters:
       - {$ref: '#/components/parameters/CenterId'}
@@ -518,6 +536,24 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Partner'}
+        default: {$ref: '#/components/responses/Problem'}
+
+  /centers/{centerId}/partner-counts:
+    parameters:
+      - {$ref: '#/components/parameters/CenterId'}
+    get:
+      operationId: countPartners
+      tags: [partners]
+      summary: Count current and archived partners
+      x-roles: [admin]
+      parameters:
+        - {$ref: '#/components/parameters/Search'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PartnerCounts'}
         default: {$ref: '#/components/responses/Problem'}
 
   /centers/{centerId}/partners/{partnerId}:
@@ -619,6 +655,24 @@ paths:
               schema: {$ref: '#/components/schemas/Employee'}
         default: {$ref: '#/components/responses/Problem'}
 
+  /centers/{centerId}/employee-counts:
+    parameters:
+      - {$ref: '#/components/parameters/CenterId'}
+    get:
+      operationId: countEmployees
+      tags: [employees]
+      summary: Count active and deactivated employees
+      x-roles: [admin]
+      parameters:
+        - {$ref: '#/components/parameters/Search'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/EmployeeCounts'}
+        default: {$ref: '#/components/responses/Problem'}
+
   /centers/{centerId}/employees/{employeeId}:
     parameters:
       - {$ref: '#/components/parameters/CenterId'}
@@ -675,6 +729,7 @@ paths:
           in: query
           description: true keeps ended events, latest first; false keeps the others.
           schema: {type: boolean}
+        - {$ref: '#/components/parameters/Search'}
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
       responses:
@@ -700,6 +755,24 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Event'}
+        default: {$ref: '#/components/responses/Problem'}
+
+  /centers/{centerId}/event-counts:
+    parameters:
+      - {$ref: '#/components/parameters/CenterId'}
+    get:
+      operationId: countEvents
+      tags: [events]
+      summary: Count the events that have ended and the others
+      x-roles: [admin, employee, partner]
+      parameters:
+        - {$ref: '#/components/parameters/Search'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/EventCounts'}
         default: {$ref: '#/components/responses/Problem'}
 
   /centers/{centerId}/events/{eventId}:
@@ -763,6 +836,7 @@ paths:
       summary: List active registrations, oldest first
       x-roles: [admin]
       parameters:
+        - {$ref: '#/components/parameters/Search'}
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
       responses:
@@ -1013,6 +1087,7 @@ paths:
           in: query
           description: Keeps tasks assigned to the caller.
           schema: {type: boolean}
+        - {$ref: '#/components/parameters/Search'}
         - {$ref: '#/components/parameters/Cursor'}
         - {$ref: '#/components/parameters/Limit'}
       responses:
@@ -1082,13 +1157,14 @@ paths:
     get:
       operationId: countTasks
       tags: [tasks]
-      summary: Count open tasks
+      summary: Count tasks by filter
       x-roles: [admin, employee]
       parameters:
         - name: mine
           in: query
           description: Keeps tasks assigned to the caller.
           schema: {type: boolean}
+        - {$ref: '#/components/parameters/Search'}
       responses:
         '200':
           description: OK
@@ -1261,6 +1337,27 @@ paths:
               schema: {$ref: '#/components/schemas/Checklist'}
         default: {$ref: '#/components/responses/Problem'}
 
+  /centers/{centerId}/checklist-counts:
+    parameters:
+      - {$ref: '#/components/parameters/CenterId'}
+    get:
+      operationId: countChecklists
+      tags: [checklists]
+      summary: Count open and completed checklists
+      x-roles: [admin, employee]
+      parameters:
+        - name: premisesId
+          in: query
+          schema: {type: string, format: uuid}
+        - {$ref: '#/components/parameters/Search'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ChecklistCounts'}
+        default: {$ref: '#/components/responses/Problem'}
+
   /centers/{centerId}/checklists/{checklistId}:
     parameters:
       - {$ref: '#/components/parameters/CenterId'}
@@ -1294,6 +1391,15 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Checklist'}
+        default: {$ref: '#/components/responses/Problem'}
+    delete:
+      operationId: deleteChecklist
+      tags: [checklists]
+      summary: Delete a draft
+      description: A checklist with a result answers 409 `invalid_transition`.
+      x-roles: [admin]
+      responses:
+        '204': {description: Done}
         default: {$ref: '#/components/responses/Problem'}
 
   /centers/{centerId}/checklists/{checklistId}/points/{pointId}:
@@ -1381,6 +1487,27 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Contract'}
+        default: {$ref: '#/components/responses/Problem'}
+
+  /centers/{centerId}/contract-counts:
+    parameters:
+      - {$ref: '#/components/parameters/CenterId'}
+    get:
+      operationId: countContracts
+      tags: [contracts]
+      summary: Count contracts by status
+      x-roles: [admin]
+      parameters:
+        - name: premisesId
+          in: query
+          schema: {type: string, format: uuid}
+        - {$ref: '#/components/parameters/Search'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ContractCounts'}
         default: {$ref: '#/components/responses/Problem'}
 
   /centers/{centerId}/contracts/{contractId}:
@@ -1551,6 +1678,24 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/InventoryItem'}
+        default: {$ref: '#/components/responses/Problem'}
+
+  /centers/{centerId}/inventory-item-counts:
+    parameters:
+      - {$ref: '#/components/parameters/CenterId'}
+    get:
+      operationId: countInventoryItems
+      tags: [inventory]
+      summary: Count current, low and archived items
+      x-roles: [admin, employee]
+      parameters:
+        - {$ref: '#/components/parameters/Search'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/InventoryItemCounts'}
         default: {$ref: '#/components/responses/Problem'}
 
   /centers/{centerId}/inventory-items/{itemId}:
@@ -2252,6 +2397,14 @@ components:
         archived: {type: boolean}
         version: {type: integer}
 
+    PremisesCounts:
+      type: object
+      required: [occupied, vacant, archived]
+      properties:
+        occupied: {type: integer}
+        vacant: {type: integer}
+        archived: {type: integer}
+
     PremisesPage:
       type: object
       required: [items, nextCursor]
@@ -2303,6 +2456,13 @@ components:
         archived: {type: boolean}
         version: {type: integer}
 
+    PartnerCounts:
+      type: object
+      required: [current, archived]
+      properties:
+        current: {type: integer}
+        archived: {type: integer}
+
     PartnerPage:
       type: object
       required: [items, nextCursor]
@@ -2353,6 +2513,13 @@ components:
         accountStatus: {$ref: '#/components/schemas/AccountStatus'}
         openTaskCount: {type: integer}
         version: {type: integer}
+
+    EmployeeCounts:
+      type: object
+      required: [active, deactivated]
+      properties:
+        active: {type: integer}
+        deactivated: {type: integer}
 
     EmployeePage:
       type: object
@@ -2453,6 +2620,13 @@ components:
         status: {$ref: '#/components/schemas/EventStatus'}
         registration: {$ref: '#/components/schemas/EventRegistration'}
         version: {type: integer}
+
+    EventCounts:
+      type: object
+      required: [ended, upcoming]
+      properties:
+        ended: {type: integer}
+        upcoming: {type: integer}
 
     EventPage:
       type: object
@@ -2727,7 +2901,7 @@ components:
 
     TaskCounts:
       type: object
-      required: [open, today, overdue, unassigned, pending, inProgress]
+      required: [open, today, overdue, unassigned, pending, inProgress, done, cancelled]
       properties:
         open: {type: integer}
         today: {type: integer}
@@ -2735,6 +2909,8 @@ components:
         unassigned: {type: integer}
         pending: {type: integer}
         inProgress: {type: integer}
+        done: {type: integer, maximum: 1000, description: 1000 stands for that many or more.}
+        cancelled: {type: integer, maximum: 1000, description: 1000 stands for that many or more.}
 
     HomeCounts:
       type: object
@@ -2863,6 +3039,13 @@ components:
         completedAt: {type: string, format: date-time, nullable: true}
         version: {type: integer}
 
+    ChecklistCounts:
+      type: object
+      required: [completed, open]
+      properties:
+        completed: {type: integer}
+        open: {type: integer}
+
     ChecklistPage:
       type: object
       required: [items, nextCursor]
@@ -2985,6 +3168,16 @@ components:
         terminatedAt: {type: string, format: date-time}
         terminationReason: {type: string}
         version: {type: integer}
+
+    ContractCounts:
+      type: object
+      required: [draft, active, expiring, expired, terminated]
+      properties:
+        draft: {type: integer}
+        active: {type: integer}
+        expiring: {type: integer}
+        expired: {type: integer}
+        terminated: {type: integer}
 
     ContractPage:
       type: object
@@ -3121,6 +3314,14 @@ components:
         lowStock: {type: boolean}
         archived: {type: boolean}
         version: {type: integer}
+
+    InventoryItemCounts:
+      type: object
+      required: [current, lowStock, archived]
+      properties:
+        current: {type: integer}
+        lowStock: {type: integer}
+        archived: {type: integer}
 
     InventoryItemPage:
       type: object

@@ -34,6 +34,15 @@ func (h *Handler) ListChecklists(ctx context.Context, request openapi.ListCheckl
 	return openapi.ListChecklists200JSONResponse{Items: convert.MapSlice(page.Items, toAPISummary), NextCursor: page.NextCursor}, nil
 }
 
+// CountChecklists handles GET /centers/{centerId}/checklist-counts.
+func (h *Handler) CountChecklists(ctx context.Context, request openapi.CountChecklistsRequestObject) (openapi.CountChecklistsResponseObject, error) {
+	counts, err := h.service.CountChecklists(ctx, access.GetPrincipal(ctx), request.CenterID, Filter{PremisesID: request.Params.PremisesID, Search: request.Params.Q})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CountChecklists200JSONResponse(counts), nil
+}
+
 // CreateChecklist handles POST /centers/{centerId}/checklists.
 func (h *Handler) CreateChecklist(ctx context.Context, request openapi.CreateChecklistRequestObject) (openapi.CreateChecklistResponseObject, error) {
 	body := request.Body
@@ -71,6 +80,14 @@ func (h *Handler) UpdateChecklist(ctx context.Context, request openapi.UpdateChe
 		return nil, err
 	}
 	return openapi.UpdateChecklist200JSONResponse(toAPIChecklist(detail)), nil
+}
+
+// DeleteChecklist handles DELETE /centers/{centerId}/checklists/{checklistId}.
+func (h *Handler) DeleteChecklist(ctx context.Context, request openapi.DeleteChecklistRequestObject) (openapi.DeleteChecklistResponseObject, error) {
+	if err := h.service.DeleteChecklist(ctx, request.CenterID, request.ChecklistID); err != nil {
+		return nil, err
+	}
+	return openapi.DeleteChecklist204Response{}, nil
 }
 
 // SetPointResult handles PUT /centers/{centerId}/checklists/{checklistId}/points/{pointId}.

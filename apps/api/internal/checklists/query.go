@@ -9,6 +9,8 @@ import (
 	"gorm.io/gorm"
 
 	"loggia/api/internal/media"
+	"loggia/api/internal/openapi"
+	"loggia/api/internal/partners"
 	"loggia/api/internal/platform/access"
 	"loggia/api/internal/platform/database"
 	"loggia/api/internal/platform/pagination"
@@ -36,14 +38,7 @@ type Filter struct {
 
 // ListChecklists returns the latest scheduled date first, or the earliest first for open checklists.
 func (s *Service) ListChecklists(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter Filter, request pagination.Request) (pagination.Page[Checklist], error) {
-	db := s.db.WithContext(ctx)
-	query := selectChecklists(filterByScope(db, principal, centerID))
-	if filter.Search != nil {
-		query = query.Where(buildSearchCondition(db, centerID, filter.Search))
-	}
-	if filter.PremisesID != nil {
-		query = query.Where("premises_id = ?", filter.PremisesID)
-	}
+	query := selectChecklists(s.filterChecklists(ctx, principal, centerID, filter))
 	direction := pagination.Descending
 	switch filter.Status {
 	case filterOpen:
@@ -55,6 +50,17 @@ func (s *Service) ListChecklists(ctx context.Context, principal access.Principal
 		return checklist.ScheduledDate, checklist.ID
 	})
 	return pagination.FindPage(query, keyset, request)
+}
+
+// CountChecklists counts the checklists that match filter in any status.
+func (s *Service) CountChecklists(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter Filter) (openapi.ChecklistCounts, error) {
+	var counts openapi.ChecklistCounts
+	err := s.filterChecklists(ctx, principal, centerID, filter).Table("checklists").
+		Select("count(*) FILTER (WHERE status <> 'completed') AS open, count(*) FILTER (WHERE status = 'completed') AS completed").Find(&counts).Error
+	if err != nil {
+		return openapi.ChecklistCounts{}, fmt.Errorf("count checklists of center %s: %w", centerID, err)
+	}
+	return counts, nil
 }
 
 // GetChecklist returns a checklist in the scope of principal, with counts and points from one snapshot.
@@ -81,6 +87,19 @@ func (s *Service) CanReadPoint(ctx context.Context, principal access.Principal, 
 	return rowCount > 0, nil
 }
 
+// filterChecklists applies every field of filter but Status.
+func (s *Service) filterChecklists(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter Filter) *gorm.DB {
+	db := s.db.WithContext(ctx)
+	query := filterByScope(db, principal, centerID)
+	if filter.Search != nil {
+		query = query.Where(buildSearchCondition(db, centerID, *filter.Search))
+	}
+	if filter.PremisesID != nil {
+		query = query.Where("premises_id = ?", filter.PremisesID)
+	}
+	return query
+}
+
 func filterByScope(db *gorm.DB, principal access.Principal, centerIDs ...uuid.UUID) *gorm.DB {
 	query := db.Where("center_id IN ?", centerIDs)
 	if principal.IsPartner() {
@@ -90,13 +109,12 @@ func filterByScope(db *gorm.DB, principal access.Principal, centerIDs ...uuid.UU
 }
 
 // buildSearchCondition matches each unit, partner and staff member of centerID once instead of once per checklist.
-func buildSearchCondition(db *gorm.DB, centerID uuid.UUID, term *string) *gorm.DB {
-	premises := db.Table("premises").Select("id").Where("center_id = ?", centerID)
-	partners := db.Table("partners").Select("id").Where("center_id = ?", centerID)
-	staff := db.Table("employees").Select("user_id").Where("center_id = ?", centerID)
-	return db.Where("premises_id IN (?)", database.FilterBySearch(premises, term, "unit_code")).
-		Or("partner_id IN (?)", database.FilterBySearch(partners, term, "company_name")).
-		Or("inspector_id IN (?)", database.FilterBySearch(staff, term, "(SELECT display_name FROM users WHERE id = user_id)"))
+func buildSearchCondition(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
+	staff := db.Table("employees").Select("user_id").Where("center_id = ?", centerID).
+		Where(database.MatchText(term, "(SELECT display_name FROM users WHERE id = user_id)"))
+	return db.Where("premises_id IN (?)", partners.SearchPremises(db, centerID, term).Select("id")).
+		Or("partner_id IN (?)", partners.SearchPartners(db, centerID, term).Select("id")).
+		Or("inspector_id IN (?)", staff)
 }
 
 func selectChecklists(scope *gorm.DB) *gorm.DB {

@@ -3,7 +3,9 @@ package checklists
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
+	"net/http"
 	"slices"
 
 	"github.com/google/uuid"
@@ -22,6 +24,9 @@ import (
 var (
 	errCompleted = apierror.Conflict("invalid_transition", "This checklist is finished and can no longer be changed")
 	errStarted   = apierror.Conflict("invalid_transition", "The inspection has started, so the points can no longer be changed")
+	errNotDraft  = apierror.Conflict("invalid_transition", "The inspection has started, so the checklist can no longer be deleted")
+	// errDeleted names the cause, because a queued result can arrive after the deletion of the draft.
+	errDeleted = apierror.New(http.StatusNotFound, "not_found", "This checklist no longer exists")
 )
 
 // Service implements the checklist rules.
@@ -115,6 +120,23 @@ func (s *Service) UpdateChecklist(ctx context.Context, principal access.Principa
 	return s.GetChecklist(ctx, principal, centerID, checklistID)
 }
 
+// DeleteChecklist deletes a draft, which holds no result yet.
+func (s *Service) DeleteChecklist(ctx context.Context, centerID, checklistID uuid.UUID) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		checklist, err := lockUnfinishedChecklist(tx, centerID, checklistID)
+		if err != nil {
+			return err
+		}
+		if checklist.Status != StatusDraft {
+			return errNotDraft
+		}
+		if err := tx.Where("checklist_id = ?", checklistID).Delete(&Point{}).Error; err != nil {
+			return fmt.Errorf("delete points of checklist %s: %w", checklistID, err)
+		}
+		return tx.Delete(&checklist).Error
+	})
+}
+
 // replacePoints rewrites the points of a draft, which have no results yet, under the ids that inputs keep.
 func replacePoints(tx *gorm.DB, checklist Checklist, inputs []PointInput) error {
 	if checklist.Status != StatusDraft {
@@ -157,6 +179,9 @@ func checkPartner(tx *gorm.DB, centerID uuid.UUID, partnerID *uuid.UUID) error {
 
 func lockUnfinishedChecklist(tx *gorm.DB, centerID, checklistID uuid.UUID) (Checklist, error) {
 	checklist, err := findChecklist(database.LockForUpdate(tx).Where("center_id = ?", centerID), checklistID)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Checklist{}, errDeleted
+	}
 	if err != nil {
 		return Checklist{}, err
 	}

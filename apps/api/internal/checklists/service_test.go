@@ -118,3 +118,52 @@ func TestListChecklists_FiltersAndOrders(t *testing.T) {
 		assert.Equal(t, expected, f.listChecklistIDs(f.employee, query), query)
 	}
 }
+
+func TestCountChecklists_CountsOpenAndCompleted(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	other := f.center.CreatePartner()
+	f.createCompletedChecklist(passed)
+	f.createStartedChecklist(passed)
+	f.createChecklist(testutil.JSON{"premisesId": other.Premises.ID})
+
+	for query, expected := range map[string]openapi.ChecklistCounts{
+		"":                             {Open: 2, Completed: 1},
+		"q=" + other.Premises.UnitCode: {Open: 1},
+		"premisesId=" + f.partner.Premises.ID.String(): {Open: 1, Completed: 1},
+	} {
+		assert.Equal(t, expected, testutil.Decode[openapi.ChecklistCounts](f.employee.Get(f.center.BuildPath("/checklist-counts?%s", query)), http.StatusOK), query)
+	}
+}
+
+func TestDeleteChecklist_RemovesDraft(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	checklist := f.createChecklist(nil)
+
+	f.admin.Delete(f.buildChecklistPath(checklist.ID)).RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, f.listChecklistIDs(f.admin, ""))
+}
+
+func TestDeleteChecklist_KeepsChecklistWithResult(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	for _, checklist := range []openapi.Checklist{f.createStartedChecklist(passed), f.createCompletedChecklist(passed)} {
+		f.admin.Delete(f.buildChecklistPath(checklist.ID)).RequireProblem(http.StatusConflict, "invalid_transition")
+
+		assert.Equal(t, checklist, f.getChecklist(checklist.ID))
+	}
+}
+
+func TestSetPointResult_NamesDeletionOfDraft(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	checklist := f.createChecklist(nil)
+	f.admin.Delete(f.buildChecklistPath(checklist.ID)).RequireStatus(http.StatusNoContent)
+
+	problem := f.putResult(f.employee.Client, checklist.Points[0], passed).RequireProblem(http.StatusNotFound, "not_found")
+
+	assert.Equal(t, "This checklist no longer exists", problem.Title)
+}

@@ -35,6 +35,15 @@ func (h *Handler) ListContracts(ctx context.Context, request openapi.ListContrac
 	return openapi.ListContracts200JSONResponse{Items: convert.MapSlice(page.Items, toAPISummary), NextCursor: page.NextCursor}, nil
 }
 
+// CountContracts handles GET /centers/{centerId}/contract-counts.
+func (h *Handler) CountContracts(ctx context.Context, request openapi.CountContractsRequestObject) (openapi.CountContractsResponseObject, error) {
+	counts, err := h.service.CountContracts(ctx, access.GetPrincipal(ctx), request.CenterID, ContractFilter{PremisesID: request.Params.PremisesID, Search: request.Params.Q})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CountContracts200JSONResponse(counts), nil
+}
+
 // CreateContract handles POST /centers/{centerId}/contracts.
 func (h *Handler) CreateContract(ctx context.Context, request openapi.CreateContractRequestObject) (openapi.CreateContractResponseObject, error) {
 	body := request.Body

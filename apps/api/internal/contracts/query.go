@@ -9,6 +9,7 @@ import (
 
 	"loggia/api/internal/media"
 	"loggia/api/internal/openapi"
+	"loggia/api/internal/partners"
 	"loggia/api/internal/platform/access"
 	"loggia/api/internal/platform/database"
 	"loggia/api/internal/platform/pagination"
@@ -41,15 +42,19 @@ type ContractFilter struct {
 
 // ListContracts returns a page of the contracts that principal may see: current ones by end date, then ended ones.
 func (s *Service) ListContracts(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter ContractFilter, request pagination.Request) (pagination.Page[ContractView], error) {
-	query := s.selectVisibleContracts(ctx, principal, centerID).Omit("parties", "clauses")
-	if filter.Status != nil {
-		query = query.Where("status = ?", *filter.Status)
+	return pagination.FindPage(s.filterContracts(ctx, principal, centerID, filter).Omit("parties", "clauses"), contractKeyset, request)
+}
+
+// CountContracts counts by status the contracts that principal may see and that match filter.
+func (s *Service) CountContracts(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter ContractFilter) (openapi.ContractCounts, error) {
+	var counts openapi.ContractCounts
+	err := s.filterContracts(ctx, principal, centerID, filter).Select(`count(*) FILTER (WHERE status = 'draft') AS draft,
+		count(*) FILTER (WHERE status = 'active') AS active, count(*) FILTER (WHERE status = 'expiring') AS expiring,
+		count(*) FILTER (WHERE status = 'expired') AS expired, count(*) FILTER (WHERE status = 'terminated') AS terminated`).Find(&counts).Error
+	if err != nil {
+		return openapi.ContractCounts{}, fmt.Errorf("count contracts of center %s: %w", centerID, err)
 	}
-	if filter.PremisesID != nil {
-		query = query.Where("premises_id = ?", *filter.PremisesID)
-	}
-	query = database.FilterBySearch(query, filter.Search, "partner_name", "unit_code", "brand", "trade_category")
-	return pagination.FindPage(query, contractKeyset, request)
+	return counts, nil
 }
 
 // GetContract returns a contract that principal may see, with its documents for an administrator.
@@ -68,13 +73,25 @@ func (s *Service) AddHomeCounts(ctx context.Context, principal access.Principal,
 	if !principal.IsAdmin() {
 		return nil
 	}
-	var contractCount int64
-	err := s.selectVisibleContracts(ctx, principal, centerID).Where("status = ?", openapi.ContractStatusExpiring).Count(&contractCount).Error
-	if err != nil {
-		return fmt.Errorf("count expiring contracts of center %s: %w", centerID, err)
+	contractCounts, err := s.CountContracts(ctx, principal, centerID, ContractFilter{})
+	counts.ExpiringContracts = contractCounts.Expiring
+	return err
+}
+
+func (s *Service) filterContracts(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter ContractFilter) *gorm.DB {
+	query := s.selectVisibleContracts(ctx, principal, centerID)
+	if filter.Status != nil {
+		query = query.Where("status = ?", *filter.Status)
 	}
-	counts.ExpiringContracts = int(contractCount)
-	return nil
+	if filter.PremisesID != nil {
+		query = query.Where("premises_id = ?", *filter.PremisesID)
+	}
+	if filter.Search == nil {
+		return query
+	}
+	return query.Where(s.db.Where("premises_id IN (?)", partners.SearchPremises(s.db, centerID, *filter.Search).Select("id")).
+		Or("partner_id IN (?)", partners.SearchPartners(s.db, centerID, *filter.Search).Select("id")).
+		Or(database.MatchText(*filter.Search, "brand", "trade_category")))
 }
 
 func (s *Service) selectVisibleContracts(ctx context.Context, principal access.Principal, centerID uuid.UUID) *gorm.DB {

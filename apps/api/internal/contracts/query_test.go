@@ -123,3 +123,22 @@ func TestUpdateContract_DetachesRemovedDocument(t *testing.T) {
 
 	f.center.CreateAdmin().DownloadFile(key).RequireStatus(http.StatusNotFound)
 }
+
+func TestCountContracts_CountsByStatus(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.createContract(testutil.JSON{"startDate": "2025-06-01", "endDate": "2026-05-31"})
+	f.terminateContract(f.createContract(nil))
+	f.createContract(nil)
+	f.createContract(testutil.JSON{"startDate": "2027-06-01", "endDate": "2028-05-31"})
+	premisesID := f.center.CreatePremises(nil).ID
+	f.createContract(testutil.JSON{"premisesId": premisesID, "endDate": "2027-03-31", "brand": "Café Alameda"})
+
+	for query, expected := range map[string]openapi.ContractCounts{
+		"":                                  {Draft: 1, Active: 1, Expiring: 1, Expired: 1, Terminated: 1},
+		"q=cafe":                            {Expiring: 1},
+		"premisesId=" + premisesID.String(): {Expiring: 1},
+	} {
+		assert.Equal(t, expected, testutil.Decode[openapi.ContractCounts](f.admin.Get(f.center.BuildPath("/contract-counts?%s", query)), http.StatusOK), query)
+	}
+}

@@ -31,6 +31,15 @@ func (h *Handler) ListEmployees(ctx context.Context, request openapi.ListEmploye
 	return openapi.ListEmployees200JSONResponse{Items: convert.MapSlice(page.Items, toAPIEmployee), NextCursor: page.NextCursor}, nil
 }
 
+// CountEmployees handles GET /centers/{centerId}/employee-counts.
+func (h *Handler) CountEmployees(ctx context.Context, request openapi.CountEmployeesRequestObject) (openapi.CountEmployeesResponseObject, error) {
+	counts, err := h.service.CountEmployees(ctx, access.GetPrincipal(ctx), request.CenterID, request.Params.Q)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CountEmployees200JSONResponse(counts), nil
+}
+
 // CreateEmployee handles POST /centers/{centerId}/employees.
 func (h *Handler) CreateEmployee(ctx context.Context, request openapi.CreateEmployeeRequestObject) (openapi.CreateEmployeeResponseObject, error) {
 	body := request.Body

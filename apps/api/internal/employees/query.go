@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"loggia/api/internal/accounts"
+	"loggia/api/internal/openapi"
 	"loggia/api/internal/platform/access"
 	"loggia/api/internal/platform/convert"
 	"loggia/api/internal/platform/database"
@@ -31,13 +32,9 @@ type EmployeeFilter struct {
 var employeeKeyset = pagination.NewKeyset("full_name", "id", pagination.Ascending,
 	func(employee Employee) (string, uuid.UUID) { return employee.FullName, employee.ID })
 
-// ListEmployees returns a page of the staff of centerID by name. The search covers only what principal may see.
+// ListEmployees returns a page of the staff of centerID by name.
 func (s *Service) ListEmployees(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter EmployeeFilter, request pagination.Request) (pagination.Page[EmployeeView], error) {
-	searchColumns := []string{"full_name"}
-	if principal.IsAdmin() {
-		searchColumns = append(searchColumns, "position", "department", "(SELECT email FROM users WHERE users.id = employees.user_id)")
-	}
-	query := database.FilterBySearch(selectEmployees(s.db.WithContext(ctx), centerID), filter.Search, searchColumns...)
+	query := s.filterEmployees(ctx, principal, centerID, filter.Search)
 	if filter.Active != nil {
 		query = query.Where("active = ?", *filter.Active)
 	}
@@ -47,6 +44,17 @@ func (s *Service) ListEmployees(ctx context.Context, principal access.Principal,
 	}
 	views, err := s.loadViews(ctx, principal, page.Items)
 	return pagination.Page[EmployeeView]{Items: views, NextCursor: page.NextCursor}, err
+}
+
+// CountEmployees counts the staff of centerID that match search.
+func (s *Service) CountEmployees(ctx context.Context, principal access.Principal, centerID uuid.UUID, search *string) (openapi.EmployeeCounts, error) {
+	var counts openapi.EmployeeCounts
+	err := s.filterEmployees(ctx, principal, centerID, search).Table("employees").
+		Select("count(*) FILTER (WHERE active) AS active, count(*) FILTER (WHERE NOT active) AS deactivated").Find(&counts).Error
+	if err != nil {
+		return openapi.EmployeeCounts{}, fmt.Errorf("count employees of center %s: %w", centerID, err)
+	}
+	return counts, nil
 }
 
 // GetEmployee returns one member of the staff of centerID.
@@ -68,6 +76,15 @@ func findEmployee(db *gorm.DB, centerID, employeeID uuid.UUID) (Employee, error)
 		return Employee{}, fmt.Errorf("get employee %s: %w", employeeID, err)
 	}
 	return employee, nil
+}
+
+// filterEmployees searches only the fields that principal may see.
+func (s *Service) filterEmployees(ctx context.Context, principal access.Principal, centerID uuid.UUID, search *string) *gorm.DB {
+	searchColumns := []string{"full_name"}
+	if principal.IsAdmin() {
+		searchColumns = append(searchColumns, "position", "department", "(SELECT email FROM users WHERE users.id = employees.user_id)")
+	}
+	return database.FilterBySearch(selectEmployees(s.db.WithContext(ctx), centerID), search, searchColumns...)
 }
 
 // selectEmployees omits deleted accounts, whose rows remain without a membership.

@@ -140,3 +140,17 @@ func TestEmployees_OfAnotherCenterAreHidden(t *testing.T) {
 	f.admin.Get(f.center.BuildPath("/employees/%s", other.Employee.ID)).RequireStatus(http.StatusNotFound)
 	f.admin.Get(otherCenter.BuildPath("/employees")).RequireStatus(http.StatusNotFound)
 }
+
+func TestCountEmployees_CountsActiveAndDeactivated(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.center.CreateEmployee()
+	f.createEmployee(testutil.JSON{"active": false})
+
+	for query, expected := range map[string]openapi.EmployeeCounts{
+		"":               {Active: 2, Deactivated: 1},
+		"q=rosa++galvan": {Deactivated: 1},
+	} {
+		assert.Equal(t, expected, testutil.Decode[openapi.EmployeeCounts](f.admin.Get(f.center.BuildPath("/employee-counts?%s", query)), http.StatusOK), query)
+	}
+}

@@ -24,9 +24,10 @@ func NewHandler(service *Service) *Handler {
 func (h *Handler) ListEvents(ctx context.Context, request openapi.ListEventsRequestObject) (openapi.ListEventsResponseObject, error) {
 	params := request.Params
 	filter := EventFilter{
-		From:  convert.MapPointer(params.From, database.FromAPIDate),
-		To:    convert.MapPointer(params.To, database.FromAPIDate),
-		Ended: params.Ended,
+		From:   convert.MapPointer(params.From, database.FromAPIDate),
+		To:     convert.MapPointer(params.To, database.FromAPIDate),
+		Ended:  params.Ended,
+		Search: params.Q,
 	}
 	page, err := h.service.ListEvents(ctx, access.GetPrincipal(ctx), request.CenterID, filter,
 		pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
@@ -34,6 +35,15 @@ func (h *Handler) ListEvents(ctx context.Context, request openapi.ListEventsRequ
 		return nil, err
 	}
 	return openapi.ListEvents200JSONResponse{Items: convert.MapSlice(page.Items, ToAPIEvent), NextCursor: page.NextCursor}, nil
+}
+
+// CountEvents handles GET /centers/{centerId}/event-counts.
+func (h *Handler) CountEvents(ctx context.Context, request openapi.CountEventsRequestObject) (openapi.CountEventsResponseObject, error) {
+	counts, err := h.service.CountEvents(ctx, access.GetPrincipal(ctx), request.CenterID, request.Params.Q)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CountEvents200JSONResponse(counts), nil
 }
 
 // CreateEvent handles POST /centers/{centerId}/events.
@@ -94,7 +104,7 @@ func (h *Handler) CancelEvent(ctx context.Context, request openapi.CancelEventRe
 
 // ListAttendees handles GET /events/{eventId}/registrations.
 func (h *Handler) ListAttendees(ctx context.Context, request openapi.ListAttendeesRequestObject) (openapi.ListAttendeesResponseObject, error) {
-	page, err := h.service.ListAttendees(ctx, access.GetPrincipal(ctx), request.EventID,
+	page, err := h.service.ListAttendees(ctx, access.GetPrincipal(ctx), request.EventID, request.Params.Q,
 		pagination.Request{Cursor: request.Params.Cursor, Limit: request.Params.Limit})
 	if err != nil {
 		return nil, err

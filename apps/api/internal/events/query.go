@@ -2,12 +2,15 @@ package events
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"loggia/api/internal/openapi"
+	"loggia/api/internal/partners"
 	"loggia/api/internal/platform/access"
 	"loggia/api/internal/platform/apierror"
 	"loggia/api/internal/platform/convert"
@@ -21,6 +24,8 @@ type EventFilter struct {
 	From, To *database.Date
 	// Ended keeps the ended events, latest first, or the others.
 	Ended *bool
+	// Search matches the title and the place.
+	Search *string
 }
 
 // ListEvents returns a page of the events of centerID that principal may see, by start time.
@@ -28,7 +33,7 @@ func (s *Service) ListEvents(ctx context.Context, principal access.Principal, ce
 	if filter.From != nil && filter.To != nil && filter.To.Before(*filter.From) {
 		return pagination.Page[EventView]{}, apierror.InvalidField("to", "The last date can't be before the first.")
 	}
-	query := s.selectVisibleEvents(ctx, principal, centerID)
+	query := s.filterEvents(ctx, principal, centerID, filter.Search)
 	location := principal.GetCenter(centerID).Location
 	if filter.From != nil {
 		query = query.Where("end_at > ?", filter.From.GetStartTime(location))
@@ -54,6 +59,17 @@ func (s *Service) ListEvents(ctx context.Context, principal access.Principal, ce
 	return pagination.Page[EventView]{Items: views, NextCursor: page.NextCursor}, err
 }
 
+// CountEvents counts the events that principal may see and that match search.
+func (s *Service) CountEvents(ctx context.Context, principal access.Principal, centerID uuid.UUID, search *string) (openapi.EventCounts, error) {
+	var counts openapi.EventCounts
+	err := s.filterEvents(ctx, principal, centerID, search).Table("events").
+		Select("count(*) FILTER (WHERE end_at <= @now) AS ended, count(*) FILTER (WHERE end_at > @now) AS upcoming", sql.Named("now", s.clock.Now())).Find(&counts).Error
+	if err != nil {
+		return openapi.EventCounts{}, fmt.Errorf("count events of center %s: %w", centerID, err)
+	}
+	return counts, nil
+}
+
 // ListUpcomingEvents returns the first limit published events that are neither started nor cancelled.
 func (s *Service) ListUpcomingEvents(ctx context.Context, principal access.Principal, centerID uuid.UUID, limit int) ([]EventView, error) {
 	var events []Event
@@ -69,7 +85,7 @@ func (s *Service) ListUpcomingEvents(ctx context.Context, principal access.Princ
 // GetEvent returns an event that principal may see.
 func (s *Service) GetEvent(ctx context.Context, principal access.Principal, centerID, eventID uuid.UUID) (EventView, error) {
 	var event Event
-	if err := s.selectVisibleEvents(ctx, principal, centerID).Where("id = ?", eventID).Take(&event).Error; err != nil {
+	if err := s.filterEvents(ctx, principal, centerID, nil).Where("id = ?", eventID).Take(&event).Error; err != nil {
 		return EventView{}, fmt.Errorf("get event %s: %w", eventID, err)
 	}
 	views, err := s.loadViews(ctx, principal, []Event{event})
@@ -83,9 +99,10 @@ var attendeeKeyset = pagination.NewKeyset("event_registrations.created_at", "eve
 	func(attendee Attendee) (time.Time, uuid.UUID) { return attendee.CreatedAt, attendee.ID })
 
 // ListAttendees returns a page of the active registrations of an event, oldest first.
-func (s *Service) ListAttendees(ctx context.Context, principal access.Principal, eventID uuid.UUID, request pagination.Request) (pagination.Page[Attendee], error) {
+func (s *Service) ListAttendees(ctx context.Context, principal access.Principal, eventID uuid.UUID, search *string, request pagination.Request) (pagination.Page[Attendee], error) {
 	db := s.db.WithContext(ctx)
-	if err := db.Where("id = ? AND center_id IN ?", eventID, principal.GetCenterIDs()).Take(&Event{}).Error; err != nil {
+	var event Event
+	if err := db.Where("id = ? AND center_id IN ?", eventID, principal.GetCenterIDs()).Take(&event).Error; err != nil {
 		return pagination.Page[Attendee]{}, fmt.Errorf("get event %s: %w", eventID, err)
 	}
 	query := selectActiveRegistrations(db).
@@ -93,11 +110,14 @@ func (s *Service) ListAttendees(ctx context.Context, principal access.Principal,
 			to_json(ARRAY(SELECT unit_code FROM premises WHERE partner_id = partners.id ORDER BY unit_code)) AS unit_codes`).
 		Joins("JOIN partners ON partners.id = event_registrations.partner_id").
 		Where("event_id = ?", eventID)
+	if search != nil {
+		query = query.Where(partners.BuildSearchCondition(db, event.CenterID, *search))
+	}
 	return pagination.FindPage(query, attendeeKeyset, request)
 }
 
-func (s *Service) selectVisibleEvents(ctx context.Context, principal access.Principal, centerID uuid.UUID) *gorm.DB {
-	query := s.db.WithContext(ctx).Where("center_id = ?", centerID)
+func (s *Service) filterEvents(ctx context.Context, principal access.Principal, centerID uuid.UUID, search *string) *gorm.DB {
+	query := database.FilterBySearch(s.db.WithContext(ctx).Where("center_id = ?", centerID), search, "title", "place")
 	if principal.IsAdmin() {
 		return query
 	}

@@ -182,3 +182,42 @@ func TestListAttendees_PagesThroughActiveRegistrationsOldestFirst(t *testing.T) 
 	assert.Equal(t, secondPartner.Partner.ID, lastPage.Items[0].PartnerID)
 	assert.Nil(t, lastPage.NextCursor)
 }
+
+func TestListEvents_SearchesTitleAndPlace(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.createEvent(nil)
+	f.createEvent(testutil.JSON{"title": "Día del Niño", "place": "Roof terrace"})
+
+	assert.Equal(t, []string{"Día del Niño"}, f.listTitles(f.admin, "q=nino"))
+	assert.Equal(t, []string{"Night market"}, f.listTitles(f.admin, "q=atrium"))
+}
+
+func TestCountEvents_CountsWhatCallerMaySee(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	partner := f.center.CreatePartner()
+	f.scheduleEvent("Winter sale", "2027-01-10T10:00:00Z", "2027-01-10T12:00:00Z")
+	f.createEvent(nil)
+	f.createEvent(testutil.JSON{"published": false})
+
+	for query, expected := range map[string]openapi.EventCounts{
+		"":         {Upcoming: 1, Ended: 1},
+		"q=winter": {Ended: 1},
+	} {
+		assert.Equal(t, expected, testutil.Decode[openapi.EventCounts](partner.Get(f.center.BuildPath("/event-counts?%s", query)), http.StatusOK), query)
+	}
+}
+
+func TestListAttendees_SearchesPartners(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	event := f.createEvent(nil)
+	f.registerNewPartner(event)
+	expected := f.registerNewPartner(event)
+
+	attendees := f.listAttendees(event, "q="+expected.Premises.UnitCode).Items
+
+	require.Len(t, attendees, 1)
+	assert.Equal(t, expected.Partner.ID, attendees[0].PartnerID)
+}

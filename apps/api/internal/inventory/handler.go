@@ -33,6 +33,15 @@ func (h *Handler) ListInventoryItems(ctx context.Context, request openapi.ListIn
 	return openapi.ListInventoryItems200JSONResponse{Items: convert.MapSlice(page.Items, toAPIItem), NextCursor: page.NextCursor}, nil
 }
 
+// CountInventoryItems handles GET /centers/{centerId}/inventory-item-counts.
+func (h *Handler) CountInventoryItems(ctx context.Context, request openapi.CountInventoryItemsRequestObject) (openapi.CountInventoryItemsResponseObject, error) {
+	counts, err := h.service.CountItems(ctx, request.CenterID, request.Params.Q)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CountInventoryItems200JSONResponse(counts), nil
+}
+
 // CreateInventoryItem handles POST /centers/{centerId}/inventory-items.
 func (h *Handler) CreateInventoryItem(ctx context.Context, request openapi.CreateInventoryItemRequestObject) (openapi.CreateInventoryItemResponseObject, error) {
 	body := request.Body

@@ -33,6 +33,17 @@ func (s *Service) ListItems(ctx context.Context, centerID uuid.UUID, filter Item
 	return pagination.FindPage(s.selectItems(ctx, centerID, filter), itemKeyset, request)
 }
 
+// CountItems counts the items of centerID that match search. LowStock is a part of Current.
+func (s *Service) CountItems(ctx context.Context, centerID uuid.UUID, search *string) (openapi.InventoryItemCounts, error) {
+	var counts openapi.InventoryItemCounts
+	err := s.searchItems(ctx, centerID, search).Select(`count(*) FILTER (WHERE NOT archived) AS current,
+		count(*) FILTER (WHERE low_stock AND NOT archived) AS low_stock, count(*) FILTER (WHERE archived) AS archived`).Find(&counts).Error
+	if err != nil {
+		return openapi.InventoryItemCounts{}, fmt.Errorf("count items of center %s: %w", centerID, err)
+	}
+	return counts, nil
+}
+
 // GetItem returns an item of centerID, archived or not.
 func (s *Service) GetItem(ctx context.Context, centerID, itemID uuid.UUID) (Item, error) {
 	return findItem(s.db.WithContext(ctx), centerID, itemID)
@@ -60,11 +71,19 @@ func (s *Service) AddHomeCounts(ctx context.Context, principal access.Principal,
 }
 
 func (s *Service) selectItems(ctx context.Context, centerID uuid.UUID, filter ItemFilter) *gorm.DB {
-	query := s.db.WithContext(ctx).Model(&Item{}).Where("center_id = ? AND archived = ?", centerID, filter.Archived)
+	query := s.searchItems(ctx, centerID, filter.Search).Where("archived = ?", filter.Archived)
 	if filter.LowStock != nil {
 		query = query.Where("low_stock = ?", *filter.LowStock)
 	}
-	return database.FilterBySearch(query, filter.Search, "name", "sku", "location")
+	return query
+}
+
+func (s *Service) searchItems(ctx context.Context, centerID uuid.UUID, search *string) *gorm.DB {
+	query := s.db.WithContext(ctx).Table("inventory_items").Where("center_id = ?", centerID)
+	if search == nil {
+		return query
+	}
+	return query.Where(s.db.Where(database.MatchCode(*search, "search_code")).Or(database.MatchText(*search, "name", "location")))
 }
 
 func selectMovements(db *gorm.DB, itemID uuid.UUID) *gorm.DB {

@@ -110,3 +110,18 @@ func TestItems_AreNotFoundThroughAnotherCenter(t *testing.T) {
 
 	assert.Equal(t, map[int]int{http.StatusNotFound: len(responses)}, testutil.CountStatuses(responses))
 }
+
+func TestCountItems_CountsCurrentLowAndArchived(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	createListedItems(f)
+	f.createItem(testutil.JSON{"sku": "HVX-204"})
+
+	for query, expected := range map[string]openapi.InventoryItemCounts{
+		"":         {Current: 3, LowStock: 1, Archived: 1},
+		"q=fuse":   {Current: 2, LowStock: 1},
+		"q=hvx204": {Current: 1},
+	} {
+		assert.Equal(t, expected, testutil.Decode[openapi.InventoryItemCounts](f.employee.Get(f.center.BuildPath("/inventory-item-counts?%s", query)), http.StatusOK), query)
+	}
+}

@@ -11,17 +11,14 @@ import (
 	"gorm.io/gorm/clause"
 
 	"loggia/api/internal/openapi"
+	"loggia/api/internal/partners"
 	"loggia/api/internal/platform/access"
 	"loggia/api/internal/platform/convert"
-	"loggia/api/internal/platform/database"
 	"loggia/api/internal/platform/pagination"
 )
 
-const (
-	// activityColumn is the zero time.Time for a conversation without messages.
-	activityColumn  = "COALESCE(last_message_at, '0001-01-01Z')"
-	unitCodesColumn = "(SELECT string_agg(unit_code, ' ') FROM premises WHERE premises.partner_id = partners.id)"
-)
+// activityColumn is the zero time.Time for a conversation without messages.
+const activityColumn = "COALESCE(last_message_at, '0001-01-01Z')"
 
 type inboxKey struct {
 	LastMessageAt time.Time
@@ -47,7 +44,7 @@ func (s *Service) ListConversations(ctx context.Context, principal access.Princi
 	}
 	query := filterByScope(selectConversations(s.filterByCenter(ctx, centerID)), principal)
 	if search != nil {
-		query = database.FilterBySearch(query, search, "partners.company_name", "partners.contact_name", unitCodesColumn).
+		query = query.Where(partners.BuildSearchCondition(s.db, centerID, *search)).
 			Where("last_sequence > 0 OR NOT partners.archived")
 	} else if !principal.IsPartner() {
 		query = query.Where("last_sequence > 0")

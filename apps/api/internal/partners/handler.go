@@ -32,6 +32,15 @@ func (h *Handler) ListPartners(ctx context.Context, request openapi.ListPartners
 	return openapi.ListPartners200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
+// CountPartners handles GET /centers/{centerId}/partner-counts.
+func (h *Handler) CountPartners(ctx context.Context, request openapi.CountPartnersRequestObject) (openapi.CountPartnersResponseObject, error) {
+	counts, err := h.service.CountPartners(ctx, access.GetPrincipal(ctx), request.CenterID, request.Params.Q)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CountPartners200JSONResponse(counts), nil
+}
+
 // CreatePartner handles POST /centers/{centerId}/partners.
 func (h *Handler) CreatePartner(ctx context.Context, request openapi.CreatePartnerRequestObject) (openapi.CreatePartnerResponseObject, error) {
 	principal, body := access.GetPrincipal(ctx), request.Body
@@ -93,6 +102,15 @@ func (h *Handler) ListPremises(ctx context.Context, request openapi.ListPremises
 		return nil, err
 	}
 	return openapi.ListPremises200JSONResponse{Items: convert.MapSlice(page.Items, toAPIPremises), NextCursor: page.NextCursor}, nil
+}
+
+// CountPremises handles GET /centers/{centerId}/premises-counts.
+func (h *Handler) CountPremises(ctx context.Context, request openapi.CountPremisesRequestObject) (openapi.CountPremisesResponseObject, error) {
+	counts, err := h.service.CountPremises(ctx, access.GetPrincipal(ctx), request.CenterID, request.Params.Q)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CountPremises200JSONResponse(counts), nil
 }
 
 // CreatePremises handles POST /centers/{centerId}/premises.

@@ -127,3 +127,35 @@ func TestCreatePremises_RefusesPartnerArchivedConcurrently(t *testing.T) {
 
 	lock.Release()[1].RequireProblem(http.StatusConflict, "partner_archived")
 }
+
+func TestListPremises_MatchesUnitCodeWithAnySeparator(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.postPremises("A-12", nil).RequireStatus(http.StatusCreated)
+
+	for _, term := range []string{"a12", "A+12", "a.12", "A+-+12"} {
+		assert.Equal(t, []string{"A-12"}, f.listUnitCodes(f.admin, "q="+term), term)
+	}
+}
+
+func TestListPremises_MatchesNothingForSeparatorAlone(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	assert.Empty(t, f.listUnitCodes(f.admin, "q=-"))
+}
+
+func TestCountPremises_CountsByOccupancy(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.postPremises("A-12", nil).RequireStatus(http.StatusCreated)
+	f.postPremises("B-1", nil).RequireStatus(http.StatusCreated)
+	f.patchPremises(f.center.CreatePremises(nil).ID, testutil.JSON{"archived": true}).RequireStatus(http.StatusOK)
+
+	for query, expected := range map[string]openapi.PremisesCounts{
+		"":      {Occupied: 1, Vacant: 2, Archived: 1},
+		"q=a12": {Vacant: 1},
+	} {
+		assert.Equal(t, expected, testutil.Decode[openapi.PremisesCounts](f.admin.Get(f.center.BuildPath("/premises-counts?%s", query)), http.StatusOK), query)
+	}
+}

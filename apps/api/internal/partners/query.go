@@ -8,12 +8,16 @@ import (
 	"gorm.io/gorm"
 
 	"loggia/api/internal/accounts"
+	"loggia/api/internal/openapi"
 	"loggia/api/internal/platform/access"
 	"loggia/api/internal/platform/database"
 	"loggia/api/internal/platform/pagination"
 )
 
-const unitCodesColumn = "ARRAY(SELECT unit_code FROM premises WHERE partner_id = partners.id ORDER BY unit_code)"
+const (
+	partnerColumns  = "*, to_json(ARRAY(SELECT unit_code FROM premises WHERE partner_id = partners.id ORDER BY unit_code)) AS unit_codes"
+	premisesColumns = "*, (SELECT company_name FROM partners WHERE id = premises.partner_id) AS partner_name"
+)
 
 // PartnerView is a partner with the units that it occupies.
 type PartnerView struct {
@@ -46,24 +50,31 @@ type PremisesFilter struct {
 var (
 	partnerKeyset = pagination.NewKeyset("company_name", "id", pagination.Ascending,
 		func(view PartnerView) (string, uuid.UUID) { return view.CompanyName, view.ID })
-	premisesKeyset = pagination.NewKeyset("unit_code", "premises.id", pagination.Ascending,
+	premisesKeyset = pagination.NewKeyset("unit_code", "id", pagination.Ascending,
 		func(view PremisesView) (string, uuid.UUID) { return view.UnitCode, view.ID })
 )
 
 // ListPartners returns a page of the partners that principal may see, by name.
 func (s *Service) ListPartners(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter PartnerFilter, request pagination.Request) (pagination.Page[PartnerView], error) {
-	searchColumns := []string{"company_name", "contact_name", "array_to_string(" + unitCodesColumn + ", ' ')"}
-	if canReadTaxID(principal) {
-		searchColumns = append(searchColumns, "tax_id")
+	query := s.filterPartners(ctx, principal, centerID, filter.Search).Select(partnerColumns).Where("archived = ?", filter.Archived)
+	return pagination.FindPage(query, partnerKeyset, request)
+}
+
+// CountPartners counts the partners that principal may see and that match search.
+func (s *Service) CountPartners(ctx context.Context, principal access.Principal, centerID uuid.UUID, search *string) (openapi.PartnerCounts, error) {
+	var counts openapi.PartnerCounts
+	err := s.filterPartners(ctx, principal, centerID, search).
+		Select("count(*) FILTER (WHERE NOT archived) AS current, count(*) FILTER (WHERE archived) AS archived").Find(&counts).Error
+	if err != nil {
+		return openapi.PartnerCounts{}, fmt.Errorf("count partners of center %s: %w", centerID, err)
 	}
-	query := s.selectVisiblePartners(ctx, principal, centerID).Where("archived = ?", filter.Archived)
-	return pagination.FindPage(database.FilterBySearch(query, filter.Search, searchColumns...), partnerKeyset, request)
+	return counts, nil
 }
 
 // GetPartner returns a partner that principal may see, with its users for an administrator.
 func (s *Service) GetPartner(ctx context.Context, principal access.Principal, centerID, partnerID uuid.UUID) (PartnerView, error) {
 	var view PartnerView
-	err := s.selectVisiblePartners(ctx, principal, centerID).Where("id = ?", partnerID).Take(&view).Error
+	err := s.filterPartners(ctx, principal, centerID, nil).Select(partnerColumns).Where("id = ?", partnerID).Take(&view).Error
 	if err != nil {
 		return PartnerView{}, fmt.Errorf("get partner %s: %w", partnerID, err)
 	}
@@ -75,41 +86,63 @@ func (s *Service) GetPartner(ctx context.Context, principal access.Principal, ce
 
 // ListPremises returns a page of the premises that principal may see, in natural order of the unit code.
 func (s *Service) ListPremises(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter PremisesFilter, request pagination.Request) (pagination.Page[PremisesView], error) {
-	query := s.selectVisiblePremises(ctx, principal, centerID).Where("premises.archived = ?", filter.Archived)
+	query := s.filterPremises(ctx, principal, centerID, filter.Search).Select(premisesColumns).Where("archived = ?", filter.Archived)
 	if filter.Occupied != nil {
 		query = query.Where("(partner_id IS NOT NULL) = ?", *filter.Occupied)
 	}
 	if filter.PartnerID != nil {
 		query = query.Where("partner_id = ?", *filter.PartnerID)
 	}
-	return pagination.FindPage(database.FilterBySearch(query, filter.Search, "unit_code", "company_name"), premisesKeyset, request)
+	return pagination.FindPage(query, premisesKeyset, request)
+}
+
+// CountPremises counts the premises that principal may see and that match search. Archived premises do not count as vacant.
+func (s *Service) CountPremises(ctx context.Context, principal access.Principal, centerID uuid.UUID, search *string) (openapi.PremisesCounts, error) {
+	var counts openapi.PremisesCounts
+	err := s.filterPremises(ctx, principal, centerID, search).Select(`count(partner_id) AS occupied,
+		count(*) FILTER (WHERE partner_id IS NULL AND NOT archived) AS vacant, count(*) FILTER (WHERE archived) AS archived`).Find(&counts).Error
+	if err != nil {
+		return openapi.PremisesCounts{}, fmt.Errorf("count premises of center %s: %w", centerID, err)
+	}
+	return counts, nil
 }
 
 // GetPremises returns premises that principal may see.
 func (s *Service) GetPremises(ctx context.Context, principal access.Principal, centerID, premisesID uuid.UUID) (PremisesView, error) {
 	var view PremisesView
-	if err := s.selectVisiblePremises(ctx, principal, centerID).Where("premises.id = ?", premisesID).Take(&view).Error; err != nil {
+	if err := s.filterPremises(ctx, principal, centerID, nil).Select(premisesColumns).Where("id = ?", premisesID).Take(&view).Error; err != nil {
 		return PremisesView{}, fmt.Errorf("get premises %s: %w", premisesID, err)
 	}
 	return view, nil
 }
 
-func (s *Service) selectVisiblePartners(ctx context.Context, principal access.Principal, centerID uuid.UUID) *gorm.DB {
-	query := s.db.WithContext(ctx).Table("partners").
-		Select("partners.*, to_json("+unitCodesColumn+") AS unit_codes").Where("center_id = ?", centerID)
+func (s *Service) filterPartners(ctx context.Context, principal access.Principal, centerID uuid.UUID, search *string) *gorm.DB {
+	db := s.db.WithContext(ctx)
+	query := db.Table("partners").Where("center_id = ?", centerID)
 	if principal.IsPartner() {
-		return query.Where("id = ?", principal.PartnerID)
+		query = query.Where("id = ?", principal.PartnerID)
 	}
-	return query
+	if search == nil {
+		return query
+	}
+	condition := BuildSearchCondition(db, centerID, *search)
+	if canReadTaxID(principal) {
+		condition = condition.Or(database.MatchCode(*search, "search_code"))
+	}
+	return query.Where(condition)
 }
 
-func (s *Service) selectVisiblePremises(ctx context.Context, principal access.Principal, centerID uuid.UUID) *gorm.DB {
-	query := s.db.WithContext(ctx).Table("premises").Select("premises.*, company_name AS partner_name").
-		Joins("LEFT JOIN partners ON partners.id = partner_id").Where("premises.center_id = ?", centerID)
+func (s *Service) filterPremises(ctx context.Context, principal access.Principal, centerID uuid.UUID, search *string) *gorm.DB {
+	db := s.db.WithContext(ctx)
+	query := db.Table("premises").Where("center_id = ?", centerID)
 	if principal.IsPartner() {
-		return query.Where("partner_id = ?", principal.PartnerID)
+		query = query.Where("partner_id = ?", principal.PartnerID)
 	}
-	return query
+	if search == nil {
+		return query
+	}
+	return query.Where(db.Where(database.MatchCode(*search, "search_code")).
+		Or("partner_id IN (?)", SearchPartners(db, centerID, *search).Select("id")))
 }
 
 func canReadTaxID(principal access.Principal) bool {

@@ -175,3 +175,20 @@ func TestCreatePartner_CreatesConversation(t *testing.T) {
 	partner := testutil.Decode[openapi.Partner](response, http.StatusCreated)
 	assert.Equal(t, 1, f.server.CountRows("conversations", "partner_id = ?", partner.ID))
 }
+
+func TestCountPartners_CountsCurrentAndArchived(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	other := f.center.CreatePartner()
+	f.center.CreatePartner()
+	f.archivePartner()
+	f.server.UpdateColumn(&other.Partner, "tax_id", "OPR-990101-X4")
+
+	for query, expected := range map[string]openapi.PartnerCounts{
+		"":                             {Current: 2, Archived: 1},
+		"q=opr990101x4":                {Current: 1},
+		"q=" + other.Premises.UnitCode: {Current: 1},
+	} {
+		assert.Equal(t, expected, testutil.Decode[openapi.PartnerCounts](f.admin.Get(f.center.BuildPath("/partner-counts?%s", query)), http.StatusOK), query)
+	}
+}

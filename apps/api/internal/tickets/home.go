@@ -20,7 +20,7 @@ func (s *Service) AddHomeCounts(ctx context.Context, principal access.Principal,
 		return nil
 	}
 
-	ownCounts, err := s.CountTasks(ctx, principal, centerID, true)
+	ownCounts, err := s.countOpenTaskGroups(ctx, principal.GetCenter(centerID), true)
 	if err != nil {
 		return err
 	}
@@ -29,7 +29,7 @@ func (s *Service) AddHomeCounts(ctx context.Context, principal access.Principal,
 		return nil
 	}
 
-	centerCounts, err := s.CountTasks(ctx, principal, centerID, false)
+	centerCounts, err := s.countOpenTaskGroups(ctx, principal.GetCenter(centerID), false)
 	counts.OverdueTasks, counts.UnassignedTasks = centerCounts.Overdue, centerCounts.Unassigned
 	return err
 }

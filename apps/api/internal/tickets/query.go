@@ -2,11 +2,7 @@ package tickets
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
-	"regexp"
-	"strconv"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -159,39 +155,9 @@ func filterTickets(db *gorm.DB, principal access.Principal, centerID uuid.UUID, 
 	if filter.Search == nil {
 		return query, nil
 	}
-	condition, err := buildSearchCondition(db, centerID, *filter.Search)
+	condition, err := buildTicketSearchCondition(db, centerID, *filter.Search)
 	if err != nil {
 		return nil, err
 	}
 	return query.Where(condition), nil
-}
-
-// unitCodeCondition matches a unit code with its hyphens, without them, or with spaces in their place.
-const unitCodeCondition = `(search_key LIKE build_search_pattern(@term)
-	OR replace(search_key, '-', '') LIKE build_search_pattern(@term)
-	OR replace(search_key, '-', ' ') LIKE build_search_pattern(@term))`
-
-// buildSearchCondition finds the matching units first, because a subquery inside OR cannot use an index.
-func buildSearchCondition(db *gorm.DB, centerID uuid.UUID, term string) (*gorm.DB, error) {
-	var premisesIDs []uuid.UUID
-	err := db.Table("premises").Where("center_id = ?", centerID).
-		Where(unitCodeCondition, sql.Named("term", term)).Pluck("id", &premisesIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("search premises of center %s: %w", centerID, err)
-	}
-	condition := db.Where(buildTitleCondition(term)).Or("premises_id IN ?", premisesIDs)
-	if number, err := strconv.ParseInt(strings.TrimLeft(term, "# "), 10, 32); err == nil {
-		condition = condition.Or("number = ?", number)
-	}
-	return condition, nil
-}
-
-var trigramPattern = regexp.MustCompile(`[\pL\pN]{3}`)
-
-// buildTitleCondition avoids LIKE for a term without a trigram, for which the planner can scan the whole trigram index.
-func buildTitleCondition(term string) clause.Expr {
-	if trigramPattern.MatchString(term) {
-		return gorm.Expr("search_title LIKE build_search_pattern(?)", term)
-	}
-	return gorm.Expr("strpos(search_title, normalize_search_text(?)) > 0", term)
 }

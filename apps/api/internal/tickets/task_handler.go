@@ -15,7 +15,7 @@ import (
 // ListTasks handles GET /centers/{centerId}/tasks.
 func (h *Handler) ListTasks(ctx context.Context, request openapi.ListTasksRequestObject) (openapi.ListTasksResponseObject, error) {
 	params := request.Params
-	filter := TaskFilter{Status: string(convert.GetOrDefault(params.Status, "")), IsMine: convert.GetOrDefault(params.Mine, false)}
+	filter := TaskFilter{Status: string(convert.GetOrDefault(params.Status, "")), IsMine: convert.GetOrDefault(params.Mine, false), Search: params.Q}
 	page, err := h.service.ListTasks(ctx, access.GetPrincipal(ctx), request.CenterID, filter,
 		pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
@@ -26,18 +26,12 @@ func (h *Handler) ListTasks(ctx context.Context, request openapi.ListTasksReques
 
 // CountTasks handles GET /centers/{centerId}/task-counts.
 func (h *Handler) CountTasks(ctx context.Context, request openapi.CountTasksRequestObject) (openapi.CountTasksResponseObject, error) {
-	counts, err := h.service.CountTasks(ctx, access.GetPrincipal(ctx), request.CenterID, convert.GetOrDefault(request.Params.Mine, false))
+	filter := TaskFilter{IsMine: convert.GetOrDefault(request.Params.Mine, false), Search: request.Params.Q}
+	counts, err := h.service.CountTasks(ctx, access.GetPrincipal(ctx), request.CenterID, filter)
 	if err != nil {
 		return nil, err
 	}
-	return openapi.CountTasks200JSONResponse{
-		Open:       counts.Open,
-		Today:      counts.Today,
-		Overdue:    counts.Overdue,
-		Unassigned: counts.Unassigned,
-		Pending:    counts.Open - counts.InProgress,
-		InProgress: counts.InProgress,
-	}, nil
+	return openapi.CountTasks200JSONResponse(counts), nil
 }
 
 // CreateTask handles POST /centers/{centerId}/tasks.

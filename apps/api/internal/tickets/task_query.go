@@ -26,13 +26,7 @@ type TaskFilter struct {
 	Status string
 	// IsMine keeps the tasks that are assigned to the principal.
 	IsMine bool
-}
-
-// TaskCounts holds the number of open tasks in overlapping groups.
-type TaskCounts struct {
-	Open, Overdue, Unassigned, InProgress int
-	// Today counts the tasks that are due today, overdue or in progress.
-	Today int
+	Search *string
 }
 
 // todayCondition takes the center's date and applies to open tasks.
@@ -41,8 +35,11 @@ const todayCondition = "(due_date <= ? OR status = 'in_progress')"
 // ListTasks returns a page of the tasks of centerID by due date, latest first for finished tasks.
 func (s *Service) ListTasks(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter TaskFilter, request pagination.Request) (pagination.Page[TaskView], error) {
 	center := principal.GetCenter(centerID)
-	today := center.GetToday(s.clock.Now())
-	query, direction := selectTasks(s.filterTasks(ctx, center, filter.IsMine)), pagination.Ascending
+	query, err := filterTasks(s.db.WithContext(ctx), center, filter)
+	if err != nil {
+		return pagination.Page[TaskView]{}, err
+	}
+	today, direction := center.GetToday(s.clock.Now()), pagination.Ascending
 	switch filter.Status {
 	case filterOpen:
 		query = query.Where("status IN ?", openTaskStatuses)
@@ -61,7 +58,7 @@ func (s *Service) ListTasks(ctx context.Context, principal access.Principal, cen
 	keyset := pagination.NewKeyset("due_date", "id", direction, func(task Task) (database.Date, uuid.UUID) {
 		return task.DueDate, task.ID
 	})
-	page, err := pagination.FindPage(query, keyset, request)
+	page, err := pagination.FindPage(selectTasks(query), keyset, request)
 	if err != nil {
 		return pagination.Page[TaskView]{}, err
 	}
@@ -73,23 +70,6 @@ func (s *Service) ListTasks(ctx context.Context, principal access.Principal, cen
 func (s *Service) ListTodayTasks(ctx context.Context, principal access.Principal, centerID uuid.UUID, limit int) ([]TaskView, error) {
 	page, err := s.ListTasks(ctx, principal, centerID, TaskFilter{Status: filterToday, IsMine: true}, pagination.Request{Limit: &limit})
 	return page.Items, err
-}
-
-// CountTasks counts the open tasks of centerID, or with isMine those assigned to principal.
-func (s *Service) CountTasks(ctx context.Context, principal access.Principal, centerID uuid.UUID, isMine bool) (TaskCounts, error) {
-	center := principal.GetCenter(centerID)
-	today := center.GetToday(s.clock.Now())
-	var counts TaskCounts
-	err := s.filterTasks(ctx, center, isMine).Table("tasks").Select(`count(*) AS open,
-			count(*) FILTER (WHERE due_date < ?) AS overdue,
-			count(*) FILTER (WHERE assignee_employee_id IS NULL) AS unassigned,
-			count(*) FILTER (WHERE status = 'in_progress') AS in_progress,
-			count(*) FILTER (WHERE `+todayCondition+`) AS today`, today, today).
-		Where("status IN ?", openTaskStatuses).Find(&counts).Error
-	if err != nil {
-		return TaskCounts{}, fmt.Errorf("count tasks of center %s: %w", centerID, err)
-	}
-	return counts, nil
 }
 
 // GetTask returns a task of centerID.
@@ -136,12 +116,20 @@ func (s *Service) buildTaskView(principal access.Principal, task Task, ticket *T
 	return TaskView{Task: task, Ticket: ticket, IsOverdue: task.isOpen() && task.DueDate.Before(today)}
 }
 
-func (s *Service) filterTasks(ctx context.Context, center access.Center, isMine bool) *gorm.DB {
-	query := s.db.WithContext(ctx).Where("center_id = ?", center.ID)
-	if isMine {
-		return query.Where("assignee_employee_id = ?", center.EmployeeID)
+// filterTasks applies every field of filter but Status.
+func filterTasks(db *gorm.DB, center access.Center, filter TaskFilter) (*gorm.DB, error) {
+	query := db.Table("tasks").Where("center_id = ?", center.ID)
+	if filter.IsMine {
+		query = query.Where("assignee_employee_id = ?", center.EmployeeID)
 	}
-	return query
+	if filter.Search == nil {
+		return query, nil
+	}
+	condition, err := buildTaskSearchCondition(db, center.ID, *filter.Search)
+	if err != nil {
+		return nil, err
+	}
+	return query.Where(condition), nil
 }
 
 func findTask(db *gorm.DB, centerID, taskID uuid.UUID) (Task, error) {

@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"loggia/api/internal/openapi"
 	"loggia/api/internal/testutil"
@@ -50,13 +51,13 @@ func TestListTasks_AppliesEachFilter(t *testing.T) {
 	}
 }
 
-func TestCountTasks_CountsOpenTasksOfCenterOrCaller(t *testing.T) {
+func TestCountTasks_CountsTasksOfCenterOrCaller(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.createTaskSamples()
 
-	assert.Equal(t, openapi.TaskCounts{Open: 4, Today: 3, Overdue: 1, Unassigned: 1, Pending: 3, InProgress: 1}, f.countTasks(""))
-	assert.Equal(t, openapi.TaskCounts{Open: 3, Today: 3, Overdue: 1, Pending: 2, InProgress: 1}, f.countTasks("mine=true"))
+	assert.Equal(t, openapi.TaskCounts{Open: 4, Today: 3, Overdue: 1, Unassigned: 1, Pending: 3, InProgress: 1, Done: 2, Cancelled: 1}, f.countTasks(""))
+	assert.Equal(t, openapi.TaskCounts{Open: 3, Today: 3, Overdue: 1, Pending: 2, InProgress: 1, Done: 2, Cancelled: 1}, f.countTasks("mine=true"))
 }
 
 func TestListTasks_PagesThroughEqualDueDates(t *testing.T) {
@@ -97,5 +98,37 @@ func TestTask_BecomesOverdueAtMidnightOfCenter(t *testing.T) {
 		assert.Equal(t, expectedCount == 1, task.Overdue, now)
 		assert.Len(t, f.listTaskTitles("status=overdue"), expectedCount, now)
 		assert.Equal(t, expectedCount, f.countTasks("").Overdue, now)
+	}
+}
+
+func TestCountTasks_AppliesSearch(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.createTaskSamples()
+
+	assert.Equal(t, openapi.TaskCounts{Open: 2, Today: 2, Overdue: 1, Pending: 2}, f.countTasks("q=due"))
+}
+
+func TestCountTasks_StopsCountingDoneTasksAtLimit(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	require.NoError(t, f.server.DB.Exec(`INSERT INTO tasks (center_id, type, title, due_date, priority, status, created_by)
+		SELECT ?, 'operational', 'Sweep', ?, 'normal', 'done', ? FROM generate_series(1, 1001)`, f.center.ID, today, f.admin.User.ID).Error)
+
+	assert.Equal(t, 1000, f.countTasks("").Done)
+}
+
+func TestListTasks_SearchesTitleAssigneeAndTicket(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.server.UpdateColumn(&f.employee.Employee, "full_name", "Rosa Galván")
+	f.server.UpdateColumn(&f.partner.Premises, "unit_code", "K-77")
+	f.createTask(testutil.JSON{"title": "Paint the façade"})
+	f.createTask(testutil.JSON{"title": "Seal the roof", "assigneeEmployeeId": nil, "ticketId": f.createTicket(f.partner, nil).ID})
+
+	for term, expectedTitle := range map[string]string{
+		"FACADE": "Paint the façade", "galvan": "Paint the façade", "k77": "Seal the roof", "%231": "Seal the roof", "oo": "Seal the roof",
+	} {
+		assert.Equal(t, []string{expectedTitle}, f.listTaskTitles("q="+term), term)
 	}
 }

@@ -1,23 +1,49 @@
 package database
 
 import (
-	"database/sql"
+	"regexp"
 	"strings"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
-// FilterBySearch keeps the rows in which one of columns contains term, ignoring case and accents.
-// A nil or blank term keeps every row. The columns are SQL and must not come from a request.
-//
-// A large table indexes a column with: USING gin (normalize_search_text(column) gin_trgm_ops).
+// The conditions in this file ignore case and accents. Their columns are SQL and must not come from a request.
+
+var trigramPattern = regexp.MustCompile(`[\pL\pN]{3}`)
+
+// FilterBySearch keeps the rows in which one of columns contains term. A nil term keeps every row.
 func FilterBySearch(query *gorm.DB, term *string, columns ...string) *gorm.DB {
-	if term == nil || strings.TrimSpace(*term) == "" {
+	if term == nil {
 		return query
 	}
-	conditions := make([]string, len(columns))
+	return query.Where(MatchText(*term, columns...))
+}
+
+// MatchText holds when one of columns contains term.
+func MatchText(term string, columns ...string) clause.Expr {
+	conditions, arguments := make([]string, len(columns)), make([]any, len(columns))
 	for index, column := range columns {
-		conditions[index] = "normalize_search_text(" + column + ") LIKE build_search_pattern(@term)"
+		conditions[index] = "normalize_search_text(" + column + ") LIKE build_search_pattern(?)"
+		arguments[index] = collapseSpaces(term)
 	}
-	return query.Where("("+strings.Join(conditions, " OR ")+")", sql.Named("term", strings.TrimSpace(*term)))
+	return gorm.Expr("("+strings.Join(conditions, " OR ")+")", arguments...)
+}
+
+// MatchIndexedText is MatchText for a column that stores normalize_search_text and has a trigram index.
+func MatchIndexedText(term, column string) clause.Expr {
+	if trigramPattern.MatchString(term) {
+		return gorm.Expr(column+" LIKE build_search_pattern(?)", collapseSpaces(term))
+	}
+	// With LIKE and no trigram, the planner can choose to scan the whole index.
+	return gorm.Expr("strpos("+column+", normalize_search_text(?)) > 0", collapseSpaces(term))
+}
+
+// MatchCode holds when a column that stores normalize_search_code contains term, whatever its separators.
+func MatchCode(term, column string) clause.Expr {
+	return gorm.Expr("strpos("+column+", nullif(normalize_search_code(?), '')) > 0", term)
+}
+
+func collapseSpaces(term string) string {
+	return strings.Join(strings.Fields(term), " ")
 }

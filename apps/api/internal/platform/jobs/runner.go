@@ -93,11 +93,15 @@ func (r *Runner) Run(ctx context.Context) error {
 		Concurrency:       concurrency,
 		Queues:            map[string]int{r.queueName: 1},
 		TaskCheckInterval: pollInterval,
-		BaseContext:       func() context.Context { return ctx },
 		Logger:            logger,
 		LogLevel:          asynq.WarnLevel,
 	})
-	if err := server.Start(asynq.HandlerFunc(r.processTask)); err != nil {
+	// Jobs run under ctx instead of the task's context, whose cancellation asynq would record as a failure.
+	handleTask := func(_ context.Context, task *asynq.Task) error {
+		r.processTask(ctx, task)
+		return nil
+	}
+	if err := server.Start(asynq.HandlerFunc(handleTask)); err != nil {
 		return fmt.Errorf("start job server: %w", err)
 	}
 	defer server.Shutdown()
@@ -133,17 +137,16 @@ func (r *Runner) enqueueTriggeredJobs(ctx context.Context) {
 }
 
 // processTask gives each job at most one worker: a task for a running job makes it run once more.
-func (r *Runner) processTask(ctx context.Context, task *asynq.Task) error {
+func (r *Runner) processTask(ctx context.Context, task *asynq.Task) {
 	job, found := r.jobs[task.Type()]
 	if !found || job.pendingTaskCount.Add(1) > 1 {
-		return nil
+		return
 	}
 	for taskCount := int64(1); taskCount > 0; taskCount = job.pendingTaskCount.Add(-taskCount) {
 		if err := job.runHandler(ctx); err != nil && ctx.Err() == nil {
 			r.logger.Error("job failed", "job", task.Type(), "error", err)
 		}
 	}
-	return nil
 }
 
 func (j *job) runHandler(ctx context.Context) (err error) {

@@ -1,0 +1,24 @@
+package partners
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"loggia/api/internal/platform/database"
+)
+
+// SearchPremises selects the premises of centerID whose unit code contains term.
+func SearchPremises(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
+	return db.Table("premises").Where("center_id = ?", centerID).Where(database.MatchCode(term, "search_code"))
+}
+
+// SearchPartners selects the partners of centerID whose company name contains term.
+func SearchPartners(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
+	return db.Table("partners").Where("center_id = ?", centerID).Where(database.MatchText(term, "company_name"))
+}
+
+// BuildSearchCondition matches the company name, the contact and the units of a query's partners table.
+func BuildSearchCondition(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
+	return db.Where("partners.id IN (?)", SearchPremises(db, centerID, term).Select("partner_id")).
+		Or(database.MatchText(term, "partners.company_name", "partners.contact_name"))
+}

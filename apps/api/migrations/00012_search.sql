@@ -1,0 +1,20 @@
+-- +goose Up
+-- People type a code such as A-12 with other separators or none.
+CREATE FUNCTION normalize_search_code(value text) RETURNS text
+    LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+    RETURN translate(normalize_search_text(value), ' -./', '');
+
+ALTER TABLE premises DROP search_key, ADD search_code text GENERATED ALWAYS AS (normalize_search_code(unit_code)) STORED;
+ALTER TABLE partners ADD search_code text GENERATED ALWAYS AS (normalize_search_code(tax_id)) STORED;
+ALTER TABLE inventory_items ADD search_code text GENERATED ALWAYS AS (normalize_search_code(sku)) STORED;
+
+ALTER TABLE tasks ADD search_title text GENERATED ALWAYS AS (normalize_search_text(title)) STORED;
+CREATE INDEX tasks_search_title_idx ON tasks USING gin (center_id, search_title gin_trgm_ops)
+    WITH (gin_pending_list_limit = 256);
+
+-- +goose Down
+ALTER TABLE tasks DROP search_title;
+ALTER TABLE inventory_items DROP search_code;
+ALTER TABLE partners DROP search_code;
+ALTER TABLE premises DROP search_code, ADD search_key text GENERATED ALWAYS AS (normalize_search_text(unit_code)) STORED;
+DROP FUNCTION normalize_search_code;
