@@ -386,6 +386,20 @@ paths:
         '204': {description: Done}
         default: {$ref: '#/components/responses/Problem'}
 
+  /centers/{centerId}/administrators/{userId}:
+    parameters:
+      - {$ref: '#/components/parameters/CenterId'}
+      - {$ref: '#/components/parameters/UserId'}
+    delete:
+      operationId: removeAdministrator
+      tags: [accounts]
+      summary: Take away an administrator's access to this center
+      description: Unassigns their open work here. The caller must administer all of their centers.
+      x-roles: [admin]
+      responses:
+        '204': {description: Done}
+        default: {$ref: '#/components/responses/Problem'}
+
   /centers/{centerId}/home:
     parameters:
       - {$ref: '#/components/parameters/CenterId'}
@@ -2361,12 +2375,13 @@ components:
 
     Administrator:
       type: object
-      required: [userId, displayName, email, hasAccess]
+      required: [userId, displayName, email, hasAccess, removable]
       properties:
         userId: {type: string, format: uuid}
         displayName: {type: string}
         email: {type: string}
         hasAccess: {type: boolean}
+        removable: {type: boolean, description: "Has access here and to another center, and only to the caller's centers."}
 
     AdministratorPage:
       type: object

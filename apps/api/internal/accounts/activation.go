@@ -51,12 +51,19 @@ func (s *Service) deactivateLockedUser(ctx context.Context, tx *gorm.DB, user au
 	if err := s.setActive(tx, user.ID, false); err != nil {
 		return err
 	}
+	if err := s.runDeactivationHooks(ctx, tx, user.ID); err != nil {
+		return err
+	}
+	return revokeRequests(tx, user.ID)
+}
+
+func (s *Service) runDeactivationHooks(ctx context.Context, tx *gorm.DB, userID uuid.UUID) error {
 	for _, runHook := range s.deactivationHooks {
-		if err := runHook(ctx, tx, user.ID); err != nil {
+		if err := runHook(ctx, tx, userID); err != nil {
 			return err
 		}
 	}
-	return revokeRequests(tx, user.ID)
+	return nil
 }
 
 func (s *Service) reactivateLockedUser(ctx context.Context, tx *gorm.DB, user auth.User) error {
@@ -86,13 +93,14 @@ func (s *Service) setActive(tx *gorm.DB, userID uuid.UUID, isActive bool) error 
 	return s.staffRecords.SetActive(tx, userID, isActive)
 }
 
-// checkOtherAdminRemains refuses when user is the only administrator who can sign in to one of the user's centers.
-func checkOtherAdminRemains(tx *gorm.DB, user auth.User) error {
+// checkOtherAdminRemains refuses when user is the only administrator who can sign in to one of the user's centers
+// that scope selects.
+func checkOtherAdminRemains(scope *gorm.DB, user auth.User) error {
 	if user.Role != access.RoleAdmin {
 		return nil
 	}
 	var centerNames []string
-	err := tx.Table("centers").Joins("JOIN center_memberships ON center_id = centers.id AND user_id = ?", user.ID).
+	err := scope.Table("centers").Joins("JOIN center_memberships ON center_id = centers.id AND user_id = ?", user.ID).
 		Where(`NOT EXISTS (SELECT FROM center_memberships JOIN users ON users.id = user_id
 			WHERE center_id = centers.id AND users.id <> ? AND role = 'admin' AND active AND password_hash IS NOT NULL)`, user.ID).
 		Order("name").Pluck("name", &centerNames).Error

@@ -162,6 +162,15 @@ func (h *Handler) ReactivateUser(ctx context.Context, request openapi.Reactivate
 	return openapi.ReactivateUser204Response{}, nil
 }
 
+// RemoveAdministrator handles DELETE /centers/{centerId}/administrators/{userId}.
+func (h *Handler) RemoveAdministrator(ctx context.Context, request openapi.RemoveAdministratorRequestObject) (openapi.RemoveAdministratorResponseObject, error) {
+	err := h.service.RemoveAdministrator(ctx, access.GetPrincipal(ctx), request.CenterID, request.UserID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.RemoveAdministrator204Response{}, nil
+}
+
 // ToAPIAccount converts account to its generated type.
 func ToAPIAccount(account Account) openapi.Account {
 	return openapi.Account{ID: account.ID, Email: account.Email, DisplayName: account.DisplayName, Status: openapi.AccountStatus(account.Status)}

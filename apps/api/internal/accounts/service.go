@@ -19,7 +19,7 @@ type StaffRecords interface {
 	AnonymizeRecords(tx *gorm.DB, userID uuid.UUID, anonymousName string) error
 }
 
-// DeactivationHook is another feature's part of deactivating userID, run in the same transaction.
+// DeactivationHook is another feature's part of deactivating some or all Employee rows of userID, run in the same transaction.
 type DeactivationHook func(ctx context.Context, tx *gorm.DB, userID uuid.UUID) error
 
 // Dependencies holds the collaborators of a Service.

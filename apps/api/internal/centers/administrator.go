@@ -19,6 +19,8 @@ type Administrator struct {
 	Email       string
 	// HasAccess is true for a member of the center that the request names.
 	HasAccess bool
+	// Removable is true for a member who has another center, and none outside the caller's.
+	Removable bool
 	UserID    uuid.UUID
 }
 
@@ -29,8 +31,9 @@ var administratorKeyset = pagination.NewKeyset("display_name", "id", pagination.
 
 // ListAdministrators returns a page of the administrators who share a center with principal, by name.
 func (s *Service) ListAdministrators(ctx context.Context, principal access.Principal, centerID uuid.UUID, request pagination.Request) (pagination.Page[Administrator], error) {
-	query := selectAdministrators(s.db.WithContext(ctx), principal).Select(`id AS user_id, display_name, email,
-		EXISTS (SELECT FROM center_memberships WHERE user_id = users.id AND center_id = ?) AS has_access`, centerID)
+	query := selectAdministrators(s.db.WithContext(ctx), principal).Select("id AS user_id, display_name, email, has_access, has_access AND is_shared AS removable").
+		Joins(`CROSS JOIN LATERAL (SELECT bool_or(center_id = ?) AS has_access, count(*) > 1 AND bool_and(center_id IN ?) AS is_shared
+			FROM center_memberships WHERE user_id = users.id) AS memberships`, centerID, principal.GetCenterIDs())
 	return pagination.FindPage(query, administratorKeyset, request)
 }
 

@@ -67,7 +67,7 @@ func TestListAdministrators_CoversCallersCentersOnly(t *testing.T) {
 	page := testutil.Decode[openapi.AdministratorPage](admin.Get(secondCenter.BuildPath("/administrators")), http.StatusOK)
 
 	assert.Equal(t, []openapi.Administrator{
-		{UserID: admin.User.ID, DisplayName: admin.User.DisplayName, Email: admin.User.Email, HasAccess: true},
+		{UserID: admin.User.ID, DisplayName: admin.User.DisplayName, Email: admin.User.Email, HasAccess: true, Removable: true},
 		{UserID: otherAdmin.User.ID, DisplayName: otherAdmin.User.DisplayName, Email: otherAdmin.User.Email},
 	}, page.Items)
 }

@@ -16,10 +16,11 @@ import (
 
 var errOtherInspector = apierror.New(http.StatusForbidden, "forbidden", "Someone else is running this checklist")
 
-// ReleaseUserWork clears the inspector of the unfinished checklists of userID in every center, and
-// keeps their results. tx must have deactivated the user's employee rows, which excludes lockForInspector.
+// ReleaseUserWork clears the inspector of the unfinished checklists of userID where the user's employee row is
+// inactive, and keeps their results. tx must have deactivated those rows, which excludes lockForInspector.
 func (s *Service) ReleaseUserWork(ctx context.Context, tx *gorm.DB, userID uuid.UUID) error {
 	err := tx.WithContext(ctx).Model(&Checklist{}).Where("inspector_id = ? AND status <> ?", userID, StatusCompleted).
+		Where("center_id IN (SELECT center_id FROM employees WHERE user_id = ? AND NOT active)", userID).
 		Update("inspector_id", nil).Error
 	if err != nil {
 		return fmt.Errorf("release checklists of user %s: %w", userID, err)

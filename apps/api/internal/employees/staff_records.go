@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"loggia/api/internal/centers"
 )
@@ -17,9 +18,10 @@ func (StaffRecords) SetName(tx *gorm.DB, userID uuid.UUID, name string) error {
 	return updateUserRecords(tx, userID, map[string]any{"full_name": name})
 }
 
-// SetActive sets the active flag of every Employee row of userID.
+// SetActive sets the active flag of every Employee row of userID. A row without a membership becomes inactive.
 func (StaffRecords) SetActive(tx *gorm.DB, userID uuid.UUID, isActive bool) error {
-	return updateUserRecords(tx, userID, map[string]any{"active": isActive})
+	active := gorm.Expr("? AND center_id IN (SELECT center_id FROM center_memberships WHERE user_id = ?)", isActive, userID)
+	return updateUserRecords(tx, userID, map[string]any{"active": active})
 }
 
 // AnonymizeRecords removes the personal data from every Employee row of userID.
@@ -27,10 +29,10 @@ func (StaffRecords) AnonymizeRecords(tx *gorm.DB, userID uuid.UUID, anonymousNam
 	return updateUserRecords(tx, userID, map[string]any{"full_name": anonymousName, "position": "", "department": "", "phone": ""})
 }
 
-// CopyEmployee implements centers.CopyEmployeeFunc.
+// CopyEmployee implements centers.CopyEmployeeFunc. It reactivates the row of an earlier membership.
 func CopyEmployee(tx *gorm.DB, membership centers.Membership, sourceCenterIDs []uuid.UUID) (uuid.UUID, error) {
 	var source Employee
-	err := tx.Where("user_id = ? AND center_id IN ?", membership.UserID, sourceCenterIDs).Order("created_at").Take(&source).Error
+	err := tx.Where("user_id = ? AND center_id IN ? AND active", membership.UserID, sourceCenterIDs).Order("created_at").Take(&source).Error
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("get employee of user %s: %w", membership.UserID, err)
 	}
@@ -43,7 +45,8 @@ func CopyEmployee(tx *gorm.DB, membership centers.Membership, sourceCenterIDs []
 		Phone:      source.Phone,
 		Active:     source.Active,
 	}
-	err = insertEmployee(tx, &employee)
+	reactivation := clause.OnConflict{OnConstraint: "employees_user_id_key", DoUpdates: clause.AssignmentColumns([]string{"active"})}
+	err = insertEmployee(tx.Clauses(reactivation), &employee)
 	return employee.ID, err
 }
 

@@ -2,6 +2,7 @@ package server_test
 
 import (
 	"encoding/json"
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -97,11 +98,20 @@ func (s *scenario) prepareRecords(operationID string) {
 		s.runOperation(callerAssignee, "setPointResult")
 	case "markConversationRead":
 		s.runOperation(callerPartner, "createMessage")
+	case "removeAdministrator":
+		shareAdministrator(s)
 	}
 }
 
 func requestDeletion(s *scenario) {
 	require.NoError(s.t, s.server.DB.Exec("UPDATE users SET deletion_requested_at = now() WHERE id = ?", s.getRecordID("{userId}")).Error)
+}
+
+func shareAdministrator(s *scenario) {
+	if _, isShared := s.recordIDs["{secondCenterAdminId}"]; !isShared {
+		s.buildRequest("addAdministrator").send().RequireStatus(http.StatusNoContent)
+	}
+	s.recordIDs["{userId}"] = s.getRecordID("{secondCenterAdminId}")
 }
 
 func resolveTicket(s *scenario) {

@@ -12,13 +12,13 @@ import (
 	"loggia/api/internal/platform/database"
 )
 
-// ReleaseUserWork makes the open tasks of userID pending and unassigned in every center, and their
-// tickets StatusAssigned. tx must also deactivate the user's employee rows.
+// ReleaseUserWork makes the open tasks of the inactive employee rows of userID pending and unassigned,
+// and their tickets StatusAssigned.
 func (s *Service) ReleaseUserWork(ctx context.Context, tx *gorm.DB, userID uuid.UUID) error {
 	tx = tx.WithContext(ctx)
 	// This lock excludes lockAssignee, so no task can be assigned to the user from here on.
 	var employeeIDs []uuid.UUID
-	err := database.LockForUpdate(tx).Model(&employees.Employee{}).Where("user_id = ?", userID).Order("id").Pluck("id", &employeeIDs).Error
+	err := database.LockForUpdate(tx).Model(&employees.Employee{}).Where("user_id = ? AND NOT active", userID).Order("id").Pluck("id", &employeeIDs).Error
 	if err != nil {
 		return fmt.Errorf("lock employees of user %s: %w", userID, err)
 	}

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"loggia/api/internal/employees"
 	"loggia/api/internal/notifications"
 	"loggia/api/internal/openapi"
 	"loggia/api/internal/platform/convert"
@@ -56,9 +57,12 @@ func (f fixture) newService() *tickets.Service {
 	return tickets.NewService(deps.DB, deps.Clock, runner, notifications.NewService(deps.DB, deps.Clock, hub, outbox, deps.Config.PublicURL))
 }
 
+// releaseUserWork deactivates actor only within its transaction, so that actor can be assigned again.
 func (f fixture) releaseUserWork(actor testutil.Actor) {
 	require.NoError(f.t, f.server.DB.Transaction(func(tx *gorm.DB) error {
-		return f.newService().ReleaseUserWork(f.t.Context(), tx, actor.User.ID)
+		require.NoError(f.t, employees.StaffRecords{}.SetActive(tx, actor.User.ID, false))
+		require.NoError(f.t, f.newService().ReleaseUserWork(f.t.Context(), tx, actor.User.ID))
+		return employees.StaffRecords{}.SetActive(tx, actor.User.ID, true)
 	}))
 }
 
