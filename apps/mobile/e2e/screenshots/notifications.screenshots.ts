@@ -20,7 +20,11 @@ test("notifications, a banner and a refused link", async ({ server, openApp }) =
   await captureScreen(app, "notifications-empty")
 
   const partner = await server.createClient("partner2")
-  await sendMessage(partner, (await getOwnConversation(partner)).id, "The tables arrive on Monday.")
-  await app.expectText("Café Alameda")
-  await captureScreen(app, "notifications-banner", { isTransient: true })
+  const conversation = await getOwnConversation(partner)
+  await captureScreen(app, "notifications-banner", {
+    async prepareImage() {
+      await sendMessage(partner, conversation.id, "The tables arrive on Monday.")
+      await app.expectText("Café Alameda")
+    },
+  })
 })

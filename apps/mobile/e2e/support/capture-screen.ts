@@ -31,11 +31,19 @@ async function checkAccessibility(page: Page, name: string) {
   expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([])
 }
 
-/**
- * Saves the current screen in light and dark at both phone sizes, and scans it with axe.
- * It first waits for spinners and toasts to go, unless the screen `isTransient`.
- */
-export async function captureScreen({ page }: AppPage, name: string, { isTransient = false } = {}) {
+type CaptureOptions = {
+  /** Skips the wait for spinners and toasts to go. */
+  isTransient?: boolean
+  /** Runs before each image, to restore a state that expires. */
+  prepareImage?: () => Promise<void>
+}
+
+/** Saves the current screen in light and dark at both phone sizes, and scans it with axe. */
+export async function captureScreen(
+  { page }: AppPage,
+  name: string,
+  { isTransient, prepareImage }: CaptureOptions = {},
+) {
   if (!isTransient) {
     await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0)
     await expect(page.getByTestId("toast")).toHaveCount(0)
@@ -46,6 +54,7 @@ export async function captureScreen({ page }: AppPage, name: string, { isTransie
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets })
     for (const colorScheme of ["dark", "light"] as const) {
       await page.emulateMedia({ colorScheme })
+      await prepareImage?.()
       await waitForPaint(page)
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${viewport.width}-${colorScheme}`, `${name}.png`),

@@ -2,11 +2,15 @@
 // centers. A query fetches while its screen has focus, and again each time it regains it.
 import { useIsFocused } from "@react-navigation/native"
 import {
+  type DataTag,
   hashKey,
+  type InfiniteData,
   infiniteQueryOptions,
   type QueryKey,
   queryOptions,
+  type UseInfiniteQueryOptions,
   type UseMutationResult,
+  type UseQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -50,6 +54,16 @@ export type PagedQueryState<Item> = QueryState<Item[]> & {
 
 type QuerySettings = { enabled?: boolean; refetchInterval?: number }
 
+/** Query options whose key gives `getQueryData` the type of the cached data. */
+type KeyedOptions<Options, Data> = Options & { queryKey: DataTag<QueryKey, Data, Error> }
+
+type PagedData<Item> = InfiniteData<Page<Item>>
+
+type PagedQueryOptions<Item> = KeyedOptions<
+  UseInfiniteQueryOptions<Page<Item>, Error, PagedData<Item>, QueryKey, string | null>,
+  PagedData<Item>
+>
+
 export function useApiScope(): ApiScope {
   const { api } = useSession()
   const centerId = useCurrentCenter().id
@@ -59,16 +73,19 @@ export function useApiScope(): ApiScope {
 export function toRecordQueryOptions<Data>(
   scope: ApiScope,
   definition: RecordQueryDefinition<Data>,
-) {
+): KeyedOptions<UseQueryOptions<Data>, Data> {
   return queryOptions({
-    queryKey: [scope.centerId, ...definition.key],
+    queryKey: [scope.centerId, ...definition.key] as QueryKey,
     queryFn: () => readData(definition.fetchRecord(scope)),
   })
 }
 
-export function toPagedQueryOptions<Item>(scope: ApiScope, definition: PagedQueryDefinition<Item>) {
+export function toPagedQueryOptions<Item>(
+  scope: ApiScope,
+  definition: PagedQueryDefinition<Item>,
+): PagedQueryOptions<Item> {
   return infiniteQueryOptions({
-    queryKey: [scope.centerId, ...definition.key],
+    queryKey: [scope.centerId, ...definition.key] as QueryKey,
     queryFn: ({ pageParam }) => readData(definition.fetchPage(scope, pageParam ?? undefined)),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
@@ -77,7 +94,7 @@ export function toPagedQueryOptions<Item>(scope: ApiScope, definition: PagedQuer
 
 export function useRecordQuery<Data>(
   definition: RecordQueryDefinition<Data>,
-  settings?: QuerySettings,
+  settings?: QuerySettings & Pick<UseQueryOptions<Data>, "placeholderData">,
 ): QueryState<Data> {
   const { data, error, dataUpdatedAt, refetch } = useQuery({
     ...toRecordQueryOptions(useApiScope(), definition),

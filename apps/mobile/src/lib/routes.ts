@@ -39,11 +39,12 @@ export type RouteParams = {
   Tickets: TicketListParams
   Ticket: { ticketId: string }
   TicketForm: { queueEntryId?: string } | undefined
+  TicketConversion: { ticketId: string }
   TicketEdit: { ticketId: string }
   TicketComment: { ticketId: string }
   TicketReason: { ticketId: string; action: "reject" | "reopen" }
   Task: { taskId: string }
-  TaskForm: { taskId?: string; ticketId?: string; title?: string; description?: string } | undefined
+  TaskForm: { taskId?: string; title?: string; description?: string } | undefined
   TaskUpdate: { taskId: string }
 
   Checklists: { premises?: SelectOption } | undefined

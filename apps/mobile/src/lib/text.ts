@@ -3,6 +3,16 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`
 }
 
+/** Formats a count above `maxCount` as "99+". */
+export function formatLimitedCount(count: number, maxCount: number): string {
+  return count > maxCount ? `${maxCount}+` : String(count)
+}
+
+/** Formats as "#214"; a ticket in the mutation queue has no number yet. */
+export function formatTicketNumber({ number }: { number?: number }): string {
+  return number === undefined ? "" : `#${number}`
+}
+
 /** Joins the non-empty parts of a caption with a middle dot. */
 export function joinCaption(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ")
@@ -23,10 +33,13 @@ export function getInitials(name: string): string {
 }
 
 function foldText(text: string): string {
-  return text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase()
+  return text
+    .normalize("NFD")
+    .replace(/[\p{M}\s./-]/gu, "")
+    .toLowerCase()
 }
 
-/** Reports whether `text` contains `searchTerm`, ignoring case and accents. */
+/** Reports whether `text` contains `searchTerm`, ignoring case, accents and separators. */
 export function includesText(text: string, searchTerm: string): boolean {
   return foldText(text).includes(foldText(searchTerm))
 }

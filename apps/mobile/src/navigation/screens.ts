@@ -9,7 +9,6 @@ import { inventoryScreens } from "@/features/inventory/screens"
 import { messageScreens } from "@/features/messages/screens"
 import { notificationScreens } from "@/features/notifications/screens"
 import { partnerScreens } from "@/features/partners/screens"
-import { premisesScreens } from "@/features/premises/screens"
 import { profileScreens } from "@/features/profile/screens"
 import { syncScreens } from "@/features/sync/screens"
 import { taskScreens } from "@/features/tasks/screens"
@@ -30,7 +29,6 @@ const SIGNED_IN_SCREENS: ScreenDefinition[] = [
   ...messageScreens,
   ...notificationScreens,
   ...partnerScreens,
-  ...premisesScreens,
   ...profileScreens,
   ...syncScreens,
   ...taskScreens,

@@ -4,12 +4,14 @@ import type { User } from "@/api/schema"
 import { CurrentCenterContext, CurrentUserContext, useSession } from "@/api/session-context"
 import { useChecklistCache } from "@/features/checklists/use-checklist-cache"
 import { RealtimeProvider } from "@/features/messages/realtime-provider"
+import { useTaskCache } from "@/features/tasks/use-task-cache"
 import { useTicketCache } from "@/features/tickets/use-ticket-cache"
 import { OfflineProvider } from "@/offline/offline-provider"
 
 /** Runs the features' hooks that keep the offline cache current. */
 function FeatureCaches(): ReactNode {
   useTicketCache()
+  useTaskCache()
   useChecklistCache()
   return null
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
+import { formatLimitedCount } from "@/lib/text"
 import { Text } from "./text"
 
 const MAX_BADGE_COUNT = 99
@@ -10,7 +11,7 @@ export function Badge({ count }: { count: number }): ReactNode {
   return (
     <View className="min-h-5 min-w-5 items-center justify-center rounded-full bg-primary px-1.5">
       <Text variant="label" tone="onPrimary">
-        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+        {formatLimitedCount(count, MAX_BADGE_COUNT)}
       </Text>
     </View>
   )

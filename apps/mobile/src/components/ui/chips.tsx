@@ -11,11 +11,18 @@ type ChipsProps<Value> = {
   label: string
   options: ChipOption<Value>[]
   value: Value | undefined
+  maxFontScale?: number
   onChange: (value: Value) => void
 }
 
 /** A single choice among a few short options. */
-export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Value>): ReactNode {
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  maxFontScale,
+  onChange,
+}: ChipsProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
       {options.map((option) => {
@@ -39,6 +46,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Val
               <Text
                 variant="captionStrong"
                 tone={isSelected ? "primary" : "default"}
+                maxFontSizeMultiplier={maxFontScale}
                 className="shrink"
               >
                 {option.label}

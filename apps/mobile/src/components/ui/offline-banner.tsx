@@ -13,16 +13,21 @@ function formatDataAge(updatedAt: Date, timeZone: string): string {
   return `as of ${isToday ? formatTime(updatedAt, timeZone) : formatDateTime(updatedAt, timeZone)}`
 }
 
-/**
- * Shown while the server is unreachable, and while a refused change waits for the user.
- * `dataUpdatedAt` is 0 when nothing is cached.
- */
-export function OfflineBanner({ dataUpdatedAt }: { dataUpdatedAt: number }): ReactNode {
+type OfflineBannerProps = {
+  /** 0 when nothing is cached. */
+  dataUpdatedAt: number
+  /** The record whose refused changes the screen shows itself. */
+  inlineRecordId?: string
+}
+
+/** Shown while the server is unreachable, and while a refused change waits for the user. */
+export function OfflineBanner({ dataUpdatedAt, inlineRecordId }: OfflineBannerProps): ReactNode {
   const { navigate } = useNavigation()
   const { timezone } = useCurrentCenter()
   const { entries } = useQueueContents()
   const isOnline = useIsOnline()
-  const failedCount = entries.filter(hasFailed).length
+  const failedEntries = entries.filter(hasFailed)
+  const failedCount = failedEntries.length
   const openSync = (): void => navigate("Sync")
 
   if (!isOnline) {
@@ -40,7 +45,7 @@ export function OfflineBanner({ dataUpdatedAt }: { dataUpdatedAt: number }): Rea
       />
     )
   }
-  if (failedCount === 0) return null
+  if (failedEntries.every(({ recordId }) => recordId === inlineRecordId)) return null
   return (
     <Banner
       icon="sync-outline"

@@ -1,5 +1,6 @@
-import { FlashList } from "@shopify/flash-list"
-import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import { useScrollToTop } from "@react-navigation/native"
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react"
 import { View } from "react-native"
 import type { PagedQueryState } from "@/api/queries"
 import { PAGE_MARGIN } from "@/theme/tokens"
@@ -81,6 +82,8 @@ export function PagedList<Item>({
   const refreshControl = useRefreshControl(query.refetch)
   const paddingBottom = useContentEndPadding()
   const requestNextPage = useNextPageRequest(query)
+  const listRef = useRef<FlashListRef<Item>>(null)
+  useScrollToTop(listRef)
   return (
     <>
       <QueryBanner query={query} />
@@ -88,6 +91,7 @@ export function PagedList<Item>({
       <FlashList
         // Another filter starts at the top. A header holds its own controls, so it stays mounted.
         key={header ? undefined : query.identity}
+        ref={listRef}
         data={getVisibleData(query) ?? []}
         renderItem={({ item }) => renderItem(item)}
         keyExtractor={getKey}

@@ -60,11 +60,14 @@ export function QueryFallback({ query, hasHeading }: QueryFallbackProps): ReactN
   )
 }
 
+type QueryBannerProps = { query: QueryState<unknown>; inlineRecordId?: string }
+
 /** Says that the data on screen may be outdated: the phone is offline, or a refresh failed. */
-export function QueryBanner({ query }: { query: QueryState<unknown> }): ReactNode {
+export function QueryBanner({ query, inlineRecordId }: QueryBannerProps): ReactNode {
   const hasRefreshFailed =
     query.error && !(query.error instanceof NetworkError) && getVisibleData(query) !== undefined
-  if (!hasRefreshFailed) return <OfflineBanner dataUpdatedAt={query.dataUpdatedAt} />
+  if (!hasRefreshFailed)
+    return <OfflineBanner dataUpdatedAt={query.dataUpdatedAt} inlineRecordId={inlineRecordId} />
   return (
     <Banner
       icon="alert-circle-outline"

@@ -8,6 +8,8 @@ import { Screen, useContentEndPadding } from "./screen"
 type RecordScreenProps<Data> = {
   title: string
   query: QueryState<Data>
+  /** Set when `children` show the refused changes of this record. */
+  inlineRecordId?: string
   renderActions?: (record: Data) => ReactNode
   renderFooter?: (record: Data) => ReactNode
   children: (record: Data) => ReactNode
@@ -17,6 +19,7 @@ type RecordScreenProps<Data> = {
 export function RecordScreen<Data>({
   title,
   query,
+  inlineRecordId,
   renderActions,
   renderFooter,
   children,
@@ -31,7 +34,7 @@ export function RecordScreen<Data>({
       actions={isLoaded && renderActions?.(record)}
       footer={isLoaded && renderFooter?.(record)}
     >
-      <QueryBanner query={query} />
+      <QueryBanner query={query} inlineRecordId={isLoaded ? inlineRecordId : undefined} />
       <ScrollView
         tabIndex={0}
         refreshControl={refreshControl}

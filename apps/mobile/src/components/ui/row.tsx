@@ -121,7 +121,7 @@ export function ValueRow({ label, value, onPress }: ValueRowProps): ReactNode {
         !isCompact && "flex-row items-center gap-4",
       )}
     >
-      <Text>{label}</Text>
+      <Text tone={isCompact ? "muted" : "default"}>{label}</Text>
       <Text
         variant="bodyStrong"
         tone={onPress ? "primary" : "default"}

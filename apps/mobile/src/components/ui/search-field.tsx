@@ -72,3 +72,16 @@ export function SearchField({
     </View>
   )
 }
+
+type SearchToggleProps = { isSearching: boolean; onPress: () => void }
+
+/** The header button of a list that shows its SearchField on demand. */
+export function SearchToggle({ isSearching, onPress }: SearchToggleProps): ReactNode {
+  return (
+    <IconButton
+      icon={isSearching ? "close" : "search-outline"}
+      label={isSearching ? "Close search" : "Search"}
+      onPress={onPress}
+    />
+  )
+}

@@ -144,9 +144,11 @@ export function Sheet({ disclosure, title, children }: SheetProps): ReactNode {
   const { bottom } = useSafeAreaInsets()
   return (
     <SheetSurface disclosure={disclosure} title={title}>
-      <BottomSheetScrollView contentContainerStyle={{ paddingBottom: bottom }}>
+      <BottomSheetScrollView>
         <SheetHeader disclosure={disclosure} title={title} />
-        <View className="px-page pb-4">{children}</View>
+        <View className="px-page pb-4" style={{ marginBottom: bottom }}>
+          {children}
+        </View>
       </BottomSheetScrollView>
     </SheetSurface>
   )

@@ -4,10 +4,12 @@ import { Pressable, ScrollView, useWindowDimensions, View } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
 import { Text } from "./text"
 
-export type TabOption<Value> = { value: Value; label: string; count?: number }
+export type TabOption<Value> = { value: Value; label: string }
 
-type TabsProps<Value> = {
+type TabsProps<Value extends string> = {
   options: TabOption<Value>[]
+  /** Follows the label of the option with that value. */
+  counts?: Record<NoInfer<Value>, number | string>
   value: Value
   onChange: (value: Value) => void
 }
@@ -15,6 +17,7 @@ type TabsProps<Value> = {
 /** Underlined text tabs that span the screen's width and keep the selected one in view. */
 export function Tabs<Value extends string>({
   options,
+  counts,
   value,
   onChange,
 }: TabsProps<Value>): ReactNode {
@@ -64,7 +67,7 @@ export function Tabs<Value extends string>({
                   )}
                 >
                   <Text variant="captionStrong" tone={isSelected ? "primary" : "muted"}>
-                    {option.count === undefined ? option.label : `${option.label} ${option.count}`}
+                    {counts ? `${option.label} ${counts[option.value]}` : option.label}
                   </Text>
                 </View>
               </Pressable>

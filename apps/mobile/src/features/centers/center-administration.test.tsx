@@ -7,7 +7,7 @@ test("switching to a new center shows its first steps", async () => {
   await pressButton("Add center")
   await fillField("Name", "Harbor Arcade")
   await pressButton(/^Time zone:/)
-  await fillField("Search city or country", "portugal")
+  await fillField("City or country", "portugal")
   await selectChoice("Lisbon")
   await pressButton("Create center")
   await expectText("Lisbon time")
@@ -28,4 +28,18 @@ test("an administrator is given access to another center", async () => {
   await expectText("Access given")
   const { user } = await createClient("admin2")
   expect(user.centers.map(({ name }) => name)).toContain("Plaza Los Olivos")
+})
+
+test("access that was given can be removed", async () => {
+  await renderApp("admin", "/centers")
+  await pressButton("Plaza Los Olivos")
+  await pressButton("Give access")
+  await pressButton("Yes, give access")
+  await pressButton("Remove")
+
+  await pressButton("Yes, remove access")
+
+  await expectText("Access removed")
+  const { user } = await createClient("admin2")
+  expect(user.centers.map(({ name }) => name)).not.toContain("Plaza Los Olivos")
 })

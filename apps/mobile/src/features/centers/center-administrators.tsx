@@ -10,14 +10,50 @@ import { Section } from "@/components/ui/section"
 import { InitialsTile } from "@/components/ui/tile"
 import { useApiAction } from "@/components/ui/use-api-action"
 import { useDisclosure } from "@/lib/use-disclosure"
-import { addAdministrator, defineAdministratorListQuery } from "./center-queries"
+import {
+  addAdministrator,
+  defineAdministratorListQuery,
+  removeAdministrator,
+} from "./center-queries"
 
-type CandidateRowProps = { center: Center; administrator: Administrator }
+type AdministratorRowProps = { center: Center; administrator: Administrator }
+
+function MemberRow({
+  center,
+  administrator: { userId, displayName, email, removable },
+}: AdministratorRowProps): ReactNode {
+  const isCurrentUser = useCurrentUser().id === userId
+  const confirmationSheet = useDisclosure()
+  const { runAction } = useApiAction(removeAdministrator, "Access removed")
+  const rowProps = {
+    leading: <InitialsTile name={displayName} />,
+    title: displayName,
+    caption: email,
+  }
+  if (isCurrentUser) return <Row {...rowProps} status={{ label: "You", tone: "muted" }} />
+  if (!removable) return <Row {...rowProps} />
+  return (
+    <>
+      <Row
+        {...rowProps}
+        status={{ label: "Remove", tone: "danger" }}
+        onPress={confirmationSheet.open}
+      />
+      <ConfirmSheet
+        disclosure={confirmationSheet}
+        title={`Remove ${displayName}?`}
+        message={`They lose access to ${center.name}, and their open tasks there return to Unassigned. They keep their other centers.`}
+        confirmLabel="Yes, remove access"
+        onConfirm={() => runAction({ centerId: center.id, userId })}
+      />
+    </>
+  )
+}
 
 function CandidateRow({
   center,
   administrator: { userId, displayName, email },
-}: CandidateRowProps): ReactNode {
+}: AdministratorRowProps): ReactNode {
   const confirmationSheet = useDisclosure()
   const { runAction } = useApiAction(addAdministrator, "Access given")
   return (
@@ -32,7 +68,7 @@ function CandidateRow({
       <ConfirmSheet
         disclosure={confirmationSheet}
         title={`Give ${displayName} access?`}
-        message={`They can then see and change everything at ${center.name}, for as long as they are an administrator.`}
+        message={`They can then see and change everything at ${center.name}.`}
         confirmLabel="Yes, give access"
         isDestructive={false}
         onConfirm={() => runAction({ centerId: center.id, userId })}
@@ -43,7 +79,6 @@ function CandidateRow({
 
 /** The center's administrators, and those of the user's other centers who could join it. */
 export function CenterAdministrators({ center }: { center: Center }): ReactNode {
-  const user = useCurrentUser()
   const query = usePagedQuery(defineAdministratorListQuery(center.id))
   const members = query.data?.filter(({ hasAccess }) => hasAccess)
   const candidates = query.data?.filter(({ hasAccess }) => !hasAccess) ?? []
@@ -51,14 +86,8 @@ export function CenterAdministrators({ center }: { center: Center }): ReactNode 
     <>
       <Section title="Administrators">
         {!members && <QueryFallback query={query} />}
-        {members?.map(({ userId, displayName, email }) => (
-          <Row
-            key={userId}
-            leading={<InitialsTile name={displayName} />}
-            title={displayName}
-            caption={email}
-            status={userId === user.id ? { label: "You", tone: "muted" } : undefined}
-          />
+        {members?.map((administrator) => (
+          <MemberRow key={administrator.userId} center={center} administrator={administrator} />
         ))}
       </Section>
       {candidates.length > 0 && (

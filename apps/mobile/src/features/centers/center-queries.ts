@@ -35,3 +35,10 @@ export function addAdministrator(
     body: { userId },
   })
 }
+
+export function removeAdministrator(
+  { api }: ApiScope,
+  path: { centerId: string; userId: string },
+): ApiCall<never> {
+  return api.DELETE("/centers/{centerId}/administrators/{userId}", { params: { path } })
+}

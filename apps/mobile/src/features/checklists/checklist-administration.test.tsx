@@ -6,7 +6,7 @@ import {
 } from "@test/checklist-fixtures"
 import { createClient, renderApp } from "@test/render-app"
 import { expectText, fillField, pressButton, selectOption, setSwitch } from "@test/user-actions"
-import { fireEvent, screen } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { ScrollView } from "react-native"
 
 // The sortable list subscribes to its scroll view by native tag, which the preset's mock lacks.
@@ -91,4 +91,17 @@ test("a partner reads the observations of their result and has no actions", asyn
 
   await expectText("One cracked tile just inside the stockroom door.")
   expect(screen.queryByText("Create task")).toBeNull()
+})
+
+test("a deleted draft leaves the list", async () => {
+  await createChecklist(await createClient("admin"), ["Door", "Floor"])
+  await renderApp("admin", "/checklists")
+  await pressButton("2 points")
+
+  await pressButton("More actions")
+  await pressButton("Delete checklist")
+  await pressButton("Yes, delete it")
+
+  await expectText("New checklist")
+  await waitFor(() => expect(screen.queryByText("2 points")).toBeNull())
 })

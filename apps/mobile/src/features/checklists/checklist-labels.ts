@@ -5,7 +5,7 @@ import { formatCount, joinCaption } from "@/lib/text"
 
 export const CHECKLIST_STATUSES: Record<ChecklistStatus, { label: string; tone: Tint }> = {
   draft: { label: "Draft", tone: "muted" },
-  in_progress: { label: "In progress", tone: "primary" },
+  in_progress: { label: "In progress", tone: "warning" },
   completed: { label: "Completed", tone: "success" },
 }
 

@@ -1,6 +1,7 @@
 import type { ApiScope, PagedQueryDefinition, RecordQueryDefinition } from "@/api/queries"
 import type {
   Checklist,
+  ChecklistCounts,
   ChecklistInput,
   ChecklistPatch,
   ChecklistSummary,
@@ -20,6 +21,18 @@ export function defineChecklistListQuery(
     fetchPage: ({ api, centerId }, cursor) =>
       api.GET("/centers/{centerId}/checklists", {
         params: { path: { centerId }, query: { ...filter, cursor } },
+      }),
+  }
+}
+
+export function defineChecklistCountsQuery(
+  filter: operations["countChecklists"]["parameters"]["query"],
+): RecordQueryDefinition<ChecklistCounts> {
+  return {
+    key: ["checklists", "counts", filter],
+    fetchRecord: ({ api, centerId }) =>
+      api.GET("/centers/{centerId}/checklist-counts", {
+        params: { path: { centerId }, query: filter },
       }),
   }
 }
@@ -48,5 +61,11 @@ export function updateChecklist(
   return api.PATCH("/centers/{centerId}/checklists/{checklistId}", {
     params: { path: { centerId, checklistId } },
     body,
+  })
+}
+
+export function deleteChecklist({ api, centerId }: ApiScope, checklistId: string): ApiCall<never> {
+  return api.DELETE("/centers/{centerId}/checklists/{checklistId}", {
+    params: { path: { centerId, checklistId } },
   })
 }

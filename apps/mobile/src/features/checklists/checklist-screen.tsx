@@ -5,11 +5,11 @@ import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
 import { RecordScreen } from "@/components/ui/record-screen"
 import { ValueRow } from "@/components/ui/row"
-import { HeaderTextButton } from "@/components/ui/screen"
 import { Figure, RecordHeading } from "@/components/ui/section"
 import { formatDate, formatDateTime } from "@/lib/dates"
 import type { ScreenProps } from "@/lib/routes"
 import { joinCaption } from "@/lib/text"
+import { ChecklistAdminMenu } from "./checklist-admin-actions"
 import { CHECKLIST_STATUSES } from "./checklist-labels"
 import { canRunChecklist } from "./checklist-rules"
 import type { ChecklistView } from "./checklist-view"
@@ -81,14 +81,9 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<"Checklist">)
     <RecordScreen
       title="Handover"
       query={useChecklist(checklistId)}
-      renderActions={({ status }) =>
+      renderActions={(checklist) =>
         user.role === "admin" &&
-        status !== "completed" && (
-          <HeaderTextButton
-            label="Edit"
-            onPress={() => navigation.navigate("ChecklistForm", { checklistId })}
-          />
-        )
+        checklist.status !== "completed" && <ChecklistAdminMenu checklist={checklist} />
       }
       renderFooter={(checklist) =>
         canRunChecklist(checklist, user) && (

@@ -8,8 +8,9 @@ import { HeaderTextButton, Screen } from "@/components/ui/screen"
 import { SearchField, useSearch } from "@/components/ui/search-field"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
 import { Text } from "@/components/ui/text"
+import { useCountedList } from "@/components/ui/use-counted-list"
 import type { ScreenProps } from "@/lib/routes"
-import { defineChecklistListQuery } from "./checklist-queries"
+import { defineChecklistCountsQuery, defineChecklistListQuery } from "./checklist-queries"
 import { ChecklistRow } from "./checklist-row"
 
 type StatusTab = ChecklistStatusFilter | "all"
@@ -48,12 +49,15 @@ function StaffChecklists({ route, navigation }: ScreenProps<"Checklists">): Reac
   const isAdmin = useCurrentUser().role === "admin"
   const [tab, setTab] = useState<StatusTab>(premises ? "all" : "open")
   const search = useSearch()
-  const query = usePagedQuery(
-    defineChecklistListQuery({
-      status: tab === "all" ? undefined : tab,
-      premisesId: premises?.id,
-      q: search.term,
-    }),
+  const { query, counts } = useCountedList(
+    usePagedQuery(
+      defineChecklistListQuery({
+        status: tab === "all" ? undefined : tab,
+        premisesId: premises?.id,
+        q: search.term,
+      }),
+    ),
+    defineChecklistCountsQuery({ premisesId: premises?.id, q: search.term }),
   )
   return (
     <Screen
@@ -88,7 +92,12 @@ function StaffChecklists({ route, navigation }: ScreenProps<"Checklists">): Reac
             ) : (
               <SearchField search={search} placeholder="Unit, store or inspector" />
             )}
-            <Tabs options={STATUS_TABS} value={tab} onChange={setTab} />
+            <Tabs
+              options={STATUS_TABS}
+              counts={counts && { ...counts, all: counts.open + counts.completed }}
+              value={tab}
+              onChange={setTab}
+            />
           </>
         }
         activeFilter={search.activeFilter}

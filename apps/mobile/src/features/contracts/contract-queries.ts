@@ -1,6 +1,7 @@
 import type { ApiScope, PagedQueryDefinition, RecordQueryDefinition } from "@/api/queries"
 import type {
   Contract,
+  ContractCounts,
   ContractInput,
   ContractPatch,
   operations,
@@ -19,6 +20,18 @@ export function defineContractListQuery(filter: ContractFilter): PagedQueryDefin
     fetchPage: ({ api, centerId }, cursor) =>
       api.GET("/centers/{centerId}/contracts", {
         params: { path: { centerId }, query: { ...filter, cursor } },
+      }),
+  }
+}
+
+export function defineContractCountsQuery(
+  filter: operations["countContracts"]["parameters"]["query"],
+): RecordQueryDefinition<ContractCounts> {
+  return {
+    key: ["contracts", "counts", filter],
+    fetchRecord: ({ api, centerId }) =>
+      api.GET("/centers/{centerId}/contract-counts", {
+        params: { path: { centerId }, query: filter },
       }),
   }
 }

@@ -6,10 +6,11 @@ import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
 import { SearchField, useSearch } from "@/components/ui/search-field"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
+import { useCountedList } from "@/components/ui/use-counted-list"
 import { toChoiceOptions } from "@/lib/options"
 import type { ScreenProps } from "@/lib/routes"
 import { joinCaption } from "@/lib/text"
-import { defineContractListQuery } from "./contract-queries"
+import { defineContractCountsQuery, defineContractListQuery } from "./contract-queries"
 import { ContractRow } from "./contract-row"
 import { CONTRACT_STATUSES } from "./contract-status"
 
@@ -25,8 +26,9 @@ export function ContractsScreen({ route, navigation }: ScreenProps<"Contracts">)
   const [tab, setTab] = useState<StatusTab>(route.params?.status ?? "all")
   const search = useSearch()
   const status = tab === "all" ? undefined : tab
-  const query = usePagedQuery(
-    defineContractListQuery({ status, premisesId: premises?.id, q: search.term }),
+  const { query, counts } = useCountedList(
+    usePagedQuery(defineContractListQuery({ status, premisesId: premises?.id, q: search.term })),
+    defineContractCountsQuery({ premisesId: premises?.id, q: search.term }),
   )
   const statusFilter = status && {
     description: `the status “${status}”`,
@@ -43,8 +45,18 @@ export function ContractsScreen({ route, navigation }: ScreenProps<"Contracts">)
         query={query}
         filters={
           <>
-            <SearchField search={search} placeholder="Search store, unit or brand" />
-            <Tabs options={STATUS_TABS} value={tab} onChange={setTab} />
+            <SearchField search={search} placeholder="Store, unit or brand" />
+            <Tabs
+              options={STATUS_TABS}
+              counts={
+                counts && {
+                  ...counts,
+                  all: Object.values(counts).reduce((total, count) => total + count),
+                }
+              }
+              value={tab}
+              onChange={setTab}
+            />
           </>
         }
         getKey={(contract) => contract.id}

@@ -29,7 +29,7 @@ test("deactivating says how many tasks return to Unassigned", async () => {
 
 test("a deactivated employee can be reactivated", async () => {
   await renderApp("admin", "/employees")
-  await selectTab("Deactivated")
+  await selectTab(/^Deactivated/)
   await pressButton("Rosa Galván")
 
   await pressButton("Reactivate")

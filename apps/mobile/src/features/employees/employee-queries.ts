@@ -1,5 +1,11 @@
 import type { ApiScope, PagedQueryDefinition, RecordQueryDefinition } from "@/api/queries"
-import type { Employee, EmployeeInput, EmployeePatch, operations } from "@/api/schema"
+import type {
+  Employee,
+  EmployeeCounts,
+  EmployeeInput,
+  EmployeePatch,
+  operations,
+} from "@/api/schema"
 import type { ApiCall } from "@/api/transport"
 
 /** An employee as administrators receive it. */
@@ -13,6 +19,18 @@ export function defineEmployeeListQuery(filter: EmployeeFilter): PagedQueryDefin
     fetchPage: ({ api, centerId }, cursor) =>
       api.GET("/centers/{centerId}/employees", {
         params: { path: { centerId }, query: { ...filter, cursor } },
+      }),
+  }
+}
+
+export function defineEmployeeCountsQuery(
+  filter: operations["countEmployees"]["parameters"]["query"],
+): RecordQueryDefinition<EmployeeCounts> {
+  return {
+    key: ["employees", "counts", filter],
+    fetchRecord: ({ api, centerId }) =>
+      api.GET("/centers/{centerId}/employee-counts", {
+        params: { path: { centerId }, query: filter },
       }),
   }
 }

@@ -10,11 +10,16 @@ import { SearchField, useSearch } from "@/components/ui/search-field"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
 import type { Status } from "@/components/ui/text"
 import { InitialsTile } from "@/components/ui/tile"
+import { useCountedList } from "@/components/ui/use-counted-list"
 import { ACCOUNT_STATUSES } from "@/features/auth/account-status"
 import { ROLE_LABELS } from "@/lib/roles"
 import type { ScreenProps } from "@/lib/routes"
 import { formatCount, joinCaption } from "@/lib/text"
-import { defineEmployeeListQuery, defineEmployeeQuery } from "./employee-queries"
+import {
+  defineEmployeeCountsQuery,
+  defineEmployeeListQuery,
+  defineEmployeeQuery,
+} from "./employee-queries"
 
 type Tab = "active" | "deactivated"
 
@@ -53,7 +58,10 @@ function EmployeeRow({ employee }: { employee: Employee }): ReactNode {
 export function EmployeesScreen({ navigation }: ScreenProps<"Employees">): ReactNode {
   const [tab, setTab] = useState<Tab>("active")
   const search = useSearch()
-  const query = usePagedQuery(defineEmployeeListQuery({ active: tab === "active", q: search.term }))
+  const { query, counts } = useCountedList(
+    usePagedQuery(defineEmployeeListQuery({ active: tab === "active", q: search.term })),
+    defineEmployeeCountsQuery({ q: search.term }),
+  )
   const openForm = (): void => navigation.navigate("EmployeeForm")
   return (
     <Screen
@@ -64,8 +72,8 @@ export function EmployeesScreen({ navigation }: ScreenProps<"Employees">): React
         query={query}
         filters={
           <>
-            <SearchField search={search} placeholder="Search name or position" />
-            <Tabs options={TABS} value={tab} onChange={setTab} />
+            <SearchField search={search} placeholder="Name or position" />
+            <Tabs options={TABS} counts={counts} value={tab} onChange={setTab} />
           </>
         }
         activeFilter={search.activeFilter}

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react"
+import { View } from "react-native"
 import { usePagedQuery, useRecordQuery } from "@/api/queries"
 import { useCurrentCenter } from "@/api/session-context"
 import { PagedList } from "@/components/ui/paged-list"
 import { Row } from "@/components/ui/row"
 import { Screen } from "@/components/ui/screen"
+import { SearchField, useSearch } from "@/components/ui/search-field"
 import { RecordHeading } from "@/components/ui/section"
 import { InitialsTile } from "@/components/ui/tile"
 import { formatDateTime } from "@/lib/dates"
@@ -15,19 +17,28 @@ export function AttendeesScreen({ route }: ScreenProps<"Attendees">): ReactNode 
   const { eventId } = route.params
   const { timezone } = useCurrentCenter()
   const event = useRecordQuery(defineEventQuery(eventId)).data
-  const query = usePagedQuery(defineAttendeeListQuery(eventId))
+  const search = useSearch()
+  const query = usePagedQuery(defineAttendeeListQuery(eventId, search.term))
   return (
     <Screen title="Attendees">
       <PagedList
         query={query}
         header={
           event && (
-            <RecordHeading
-              overline={event.title}
-              title={formatCount(event.registeredCount, "store")}
-            />
+            <>
+              <RecordHeading
+                overline={event.title}
+                title={formatCount(event.registeredCount, "store")}
+              />
+              {event.registeredCount > 0 && (
+                <View className="-mx-page">
+                  <SearchField search={search} placeholder="Store or unit" />
+                </View>
+              )}
+            </>
           )
         }
+        activeFilter={search.activeFilter}
         getKey={(attendee) => attendee.id}
         renderItem={(attendee) => (
           <Row

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react"
 import type { PagedQueryState } from "@/api/queries"
 import type { Event } from "@/api/schema"
 import { useCurrentUser } from "@/api/session-context"
-import { PagedList } from "@/components/ui/paged-list"
+import { type ActiveFilter, PagedList } from "@/components/ui/paged-list"
 import { EventRow } from "./event-row"
 
 type EventListProps = {
@@ -12,6 +12,7 @@ type EventListProps = {
   /** Prefills the form that the empty state opens. */
   date?: string
   filters?: ReactNode
+  activeFilter?: ActiveFilter
   header?: ReactElement
 }
 

@@ -2,6 +2,7 @@ import type { ApiScope, PagedQueryDefinition, RecordQueryDefinition } from "@/ap
 import type {
   Attendee,
   Event,
+  EventCounts,
   EventInput,
   EventPatch,
   EventRegistration,
@@ -21,6 +22,18 @@ export function defineEventListQuery(filter: EventFilter): PagedQueryDefinition<
   }
 }
 
+export function defineEventCountsQuery(
+  filter: operations["countEvents"]["parameters"]["query"],
+): RecordQueryDefinition<EventCounts> {
+  return {
+    key: ["events", "counts", filter],
+    fetchRecord: ({ api, centerId }) =>
+      api.GET("/centers/{centerId}/event-counts", {
+        params: { path: { centerId }, query: filter },
+      }),
+  }
+}
+
 export function defineEventQuery(eventId: string): RecordQueryDefinition<Event> {
   return {
     key: ["events", eventId],
@@ -29,12 +42,15 @@ export function defineEventQuery(eventId: string): RecordQueryDefinition<Event> 
   }
 }
 
-export function defineAttendeeListQuery(eventId: string): PagedQueryDefinition<Attendee> {
+export function defineAttendeeListQuery(
+  eventId: string,
+  q: string | undefined,
+): PagedQueryDefinition<Attendee> {
   return {
-    key: ["events", eventId, "attendees"],
+    key: ["events", eventId, "attendees", { q }],
     fetchPage: ({ api }, cursor) =>
       api.GET("/events/{eventId}/registrations", {
-        params: { path: { eventId }, query: { cursor } },
+        params: { path: { eventId }, query: { q, cursor } },
       }),
   }
 }

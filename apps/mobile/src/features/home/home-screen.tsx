@@ -1,13 +1,14 @@
-import type { ReactNode } from "react"
+import { useScrollToTop } from "@react-navigation/native"
+import { type ReactNode, useRef } from "react"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { homeQuery } from "@/api/home-query"
 import { useRecordQuery } from "@/api/queries"
 import { Hero, HeroScreen } from "@/components/ui/hero"
 import { QueryBanner, QueryFallback, useRefreshControl } from "@/components/ui/query-states"
 import { AttentionLinks } from "./attention-links"
 import { HomeFigure } from "./home-figure"
 import { HomeHeader } from "./home-header"
-import { homeQuery } from "./home-queries"
 import { HomeSections } from "./home-sections"
 import { SetupSteps } from "./setup-steps"
 
@@ -15,10 +16,13 @@ export function HomeScreen(): ReactNode {
   const query = useRecordQuery(homeQuery)
   const refreshControl = useRefreshControl(query.refetch, useSafeAreaInsets().top)
   const home = query.data
+  const scrollRef = useRef<ScrollView>(null)
+  useScrollToTop(scrollRef)
   return (
     <HeroScreen>
       {(onScroll) => (
         <ScrollView
+          ref={scrollRef}
           onScroll={onScroll}
           scrollEventThrottle={32}
           refreshControl={refreshControl}

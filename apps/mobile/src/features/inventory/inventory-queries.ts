@@ -1,6 +1,7 @@
 import type { ApiScope, PagedQueryDefinition, RecordQueryDefinition } from "@/api/queries"
 import type {
   InventoryItem,
+  InventoryItemCounts,
   InventoryItemInput,
   InventoryItemPatch,
   operations,
@@ -17,6 +18,18 @@ export function defineItemListQuery(filter: ItemFilter): PagedQueryDefinition<In
     fetchPage: ({ api, centerId }, cursor) =>
       api.GET("/centers/{centerId}/inventory-items", {
         params: { path: { centerId }, query: { ...filter, cursor } },
+      }),
+  }
+}
+
+export function defineItemCountsQuery(
+  filter: operations["countInventoryItems"]["parameters"]["query"],
+): RecordQueryDefinition<InventoryItemCounts> {
+  return {
+    key: ["inventory", "counts", filter],
+    fetchRecord: ({ api, centerId }) =>
+      api.GET("/centers/{centerId}/inventory-item-counts", {
+        params: { path: { centerId }, query: filter },
       }),
   }
 }

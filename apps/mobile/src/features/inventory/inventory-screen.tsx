@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react"
+import type { InventoryItemCounts } from "@/api/schema"
 import { useCurrentUser } from "@/api/session-context"
 import { IconButton } from "@/components/ui/button"
 import type { EmptyStateProps } from "@/components/ui/empty-state"
@@ -6,17 +7,18 @@ import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
 import { SearchField, useSearch } from "@/components/ui/search-field"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
+import { useCountedList } from "@/components/ui/use-counted-list"
 import { useFilteredList } from "@/components/ui/use-filtered-list"
 import type { ScreenProps } from "@/lib/routes"
-import { defineItemListQuery, type ItemFilter } from "./inventory-queries"
+import { defineItemCountsQuery, defineItemListQuery, type ItemFilter } from "./inventory-queries"
 import { ItemRow } from "./item-row"
 import { matchesItemFilter } from "./stock"
 
-type InventoryTab = "all" | "low" | "archived"
+type InventoryTab = keyof InventoryItemCounts
 
 const EMPLOYEE_TABS: TabOption<InventoryTab>[] = [
-  { value: "all", label: "All" },
-  { value: "low", label: "Low stock" },
+  { value: "current", label: "All" },
+  { value: "lowStock", label: "Low stock" },
 ]
 const ADMIN_TABS: TabOption<InventoryTab>[] = [
   ...EMPLOYEE_TABS,
@@ -24,18 +26,18 @@ const ADMIN_TABS: TabOption<InventoryTab>[] = [
 ]
 
 const FILTERS: Record<InventoryTab, ItemFilter> = {
-  all: {},
-  low: { lowStock: true },
+  current: {},
+  lowStock: { lowStock: true },
   archived: { archived: true },
 }
 
 const EMPTY_STATES: Record<InventoryTab, EmptyStateProps> = {
-  all: {
+  current: {
     icon: "cube-outline",
     title: "No items yet",
     message: "The center’s supplies and spare parts appear here.",
   },
-  low: {
+  lowStock: {
     icon: "checkmark",
     tint: "success",
     title: "Nothing is running low",
@@ -51,14 +53,17 @@ const EMPTY_STATES: Record<InventoryTab, EmptyStateProps> = {
 
 export function InventoryScreen({ route, navigation }: ScreenProps<"Inventory">): ReactNode {
   const isAdmin = useCurrentUser().role === "admin"
-  const [tab, setTab] = useState<InventoryTab>(route.params?.lowStock ? "low" : "all")
+  const [tab, setTab] = useState<InventoryTab>(route.params?.lowStock ? "lowStock" : "current")
   const search = useSearch()
   const filter = { ...FILTERS[tab], q: search.term }
-  const query = useFilteredList(defineItemListQuery(filter), defineItemListQuery({}), (item) =>
-    matchesItemFilter(item, filter),
+  const { query, counts } = useCountedList(
+    useFilteredList(defineItemListQuery(filter), defineItemListQuery({}), (item) =>
+      matchesItemFilter(item, filter),
+    ),
+    defineItemCountsQuery({ q: search.term }),
   )
   const openForm = (): void => navigation.navigate("InventoryItemForm")
-  const action = isAdmin && tab === "all" ? { label: "New item", onPress: openForm } : undefined
+  const action = isAdmin && tab === "current" ? { label: "New item", onPress: openForm } : undefined
   return (
     <Screen
       title="Inventory"
@@ -68,8 +73,13 @@ export function InventoryScreen({ route, navigation }: ScreenProps<"Inventory">)
         query={query}
         filters={
           <>
-            <SearchField search={search} placeholder="Search name, SKU or location" />
-            <Tabs options={isAdmin ? ADMIN_TABS : EMPLOYEE_TABS} value={tab} onChange={setTab} />
+            <SearchField search={search} placeholder="Name, SKU or location" />
+            <Tabs
+              options={isAdmin ? ADMIN_TABS : EMPLOYEE_TABS}
+              counts={counts}
+              value={tab}
+              onChange={setTab}
+            />
           </>
         }
         getKey={(item) => item.id}

@@ -63,7 +63,7 @@ test("a listed item can be searched for and read offline", async () => {
   await expectText("Ceiling tile")
   setServerReachable(false)
 
-  await fillField("Search name, SKU or location", "floor cleaner")
+  await fillField("Name, SKU or location", "floor cleaner")
   await waitForElementToBeRemoved(() => screen.queryByText("Ceiling tile"))
   await pressButton("Floor cleaner")
 

@@ -21,7 +21,7 @@ function ConversationContent({ conversation, title }: ConversationContentProps):
   const history = useMessageHistory(conversation.id)
   return (
     <>
-      <QueryBanner query={history} />
+      <QueryBanner query={history} inlineRecordId={conversation.id} />
       <MessageList conversation={conversation} history={history} />
       <MessageComposer conversationId={conversation.id} title={title} />
     </>

@@ -78,7 +78,7 @@ export function InboxScreen(): ReactNode {
     <Screen title="Messages" actions={isPermitted && composeAction}>
       <PagedList
         query={query}
-        filters={isPermitted && <SearchField search={search} placeholder="Search store or unit" />}
+        filters={isPermitted && <SearchField search={search} placeholder="Store or unit" />}
         activeFilter={search.activeFilter}
         getKey={({ id }) => id}
         renderItem={(conversation) => (

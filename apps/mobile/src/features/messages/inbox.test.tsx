@@ -28,7 +28,7 @@ test("staff start a conversation with a store that has not written", async () =>
 test("a search by unit finds the store's conversation", async () => {
   await renderApp("admin", "/messages")
 
-  await fillField("Search store or unit", "a-5")
+  await fillField("Store or unit", "a-5")
 
   await expectText("Juniper Toys")
   expect(screen.queryByText("Nube Shoes")).toBeNull()

@@ -4,6 +4,7 @@ import type {
   AccountInput,
   operations,
   Partner,
+  PartnerCounts,
   PartnerInput,
   PartnerPatch,
 } from "@/api/schema"
@@ -17,6 +18,18 @@ export function definePartnerListQuery(filter: PartnerFilter): PagedQueryDefinit
     fetchPage: ({ api, centerId }, cursor) =>
       api.GET("/centers/{centerId}/partners", {
         params: { path: { centerId }, query: { ...filter, cursor } },
+      }),
+  }
+}
+
+export function definePartnerCountsQuery(
+  filter: operations["countPartners"]["parameters"]["query"],
+): RecordQueryDefinition<PartnerCounts> {
+  return {
+    key: ["partners", "counts", filter],
+    fetchRecord: ({ api, centerId }) =>
+      api.GET("/centers/{centerId}/partner-counts", {
+        params: { path: { centerId }, query: filter },
       }),
   }
 }

@@ -10,9 +10,9 @@ import type { SheetDisclosure } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { IconTile } from "@/components/ui/tile"
 import { useApiAction } from "@/components/ui/use-api-action"
-import { describePremises } from "@/features/premises/premises-format"
-import { definePremisesListQuery, updatePremises } from "@/features/premises/premises-queries"
-import { PremisesRow } from "@/features/premises/premises-row"
+import { describePremises } from "./premises-format"
+import { definePremisesListQuery, updatePremises } from "./premises-queries"
+import { PremisesRow } from "./premises-row"
 
 /** The units that a partner occupies. Until the query has loaded, rows show only `unitCodes`. */
 export function PartnerUnits({

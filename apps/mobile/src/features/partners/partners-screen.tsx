@@ -8,8 +8,13 @@ import { Screen } from "@/components/ui/screen"
 import { SearchField, useSearch } from "@/components/ui/search-field"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
 import { InitialsTile } from "@/components/ui/tile"
+import { useCountedList } from "@/components/ui/use-counted-list"
 import type { ScreenProps } from "@/lib/routes"
-import { definePartnerListQuery, definePartnerQuery } from "./partner-queries"
+import {
+  definePartnerCountsQuery,
+  definePartnerListQuery,
+  definePartnerQuery,
+} from "./partner-queries"
 import { getPartnerRowStatus } from "./partner-status"
 
 type Tab = "current" | "archived"
@@ -23,8 +28,9 @@ export function PartnersScreen({ navigation }: ScreenProps<"Partners">): ReactNo
   const [tab, setTab] = useState<Tab>("current")
   const search = useSearch()
   const cacheRecord = useRecordCache()
-  const query = usePagedQuery(
-    definePartnerListQuery({ archived: tab === "archived", q: search.term }),
+  const { query, counts } = useCountedList(
+    usePagedQuery(definePartnerListQuery({ archived: tab === "archived", q: search.term })),
+    definePartnerCountsQuery({ q: search.term }),
   )
   const openForm = (): void => navigation.navigate("PartnerForm")
 
@@ -42,8 +48,8 @@ export function PartnersScreen({ navigation }: ScreenProps<"Partners">): ReactNo
         query={query}
         filters={
           <>
-            <SearchField search={search} placeholder="Search name, unit or tax ID" />
-            <Tabs options={TABS} value={tab} onChange={setTab} />
+            <SearchField search={search} placeholder="Name, unit or tax ID" />
+            <Tabs options={TABS} counts={counts} value={tab} onChange={setTab} />
           </>
         }
         activeFilter={search.activeFilter}

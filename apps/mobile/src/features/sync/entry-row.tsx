@@ -12,7 +12,7 @@ import { useIsCompact } from "@/theme/use-is-compact"
 import { EntryActions } from "./entry-actions"
 
 const KIND_APPEARANCES: Record<QueueKind, { label: string; icon: IconName }> = {
-  createTicket: { label: "New ticket", icon: "ticket-outline" },
+  createTicket: { label: "New ticket", icon: "construct-outline" },
   createTicketComment: { label: "Comment", icon: "chatbox-outline" },
   createTaskUpdate: { label: "Task update", icon: "checkbox-outline" },
   setPointResult: { label: "Checklist result", icon: "clipboard-outline" },

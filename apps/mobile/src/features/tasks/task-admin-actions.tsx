@@ -8,7 +8,7 @@ import { HeaderTextButton } from "@/components/ui/screen"
 import { SelectSheet } from "@/components/ui/select-sheet"
 import { useApiAction } from "@/components/ui/use-api-action"
 import { assigneeOptions } from "@/features/employees/employee-options"
-import { formatTicketNumber } from "@/features/tickets/ticket-view"
+import { formatTicketNumber } from "@/lib/text"
 import { useDisclosure } from "@/lib/use-disclosure"
 import { cancelTask, updateTask } from "./task-queries"
 

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native"
 import type { ReactNode } from "react"
 import { useApiMutation, useRecordCache } from "@/api/queries"
-import type { Task, Ticket } from "@/api/schema"
+import type { Task } from "@/api/schema"
 import { useCurrentCenter } from "@/api/session-context"
 import { ChipField } from "@/components/form/chip-field"
 import { DateTimeField } from "@/components/form/date-time-field"
@@ -11,8 +11,6 @@ import { TextField } from "@/components/form/text-field"
 import { useAppForm } from "@/components/form/use-app-form"
 import { PRIORITY_OPTIONS } from "@/components/ui/priority"
 import { assigneeOptions } from "@/features/employees/employee-options"
-import { defineTicketQuery } from "@/features/tickets/ticket-queries"
-import { TicketSubject } from "@/features/tickets/ticket-subject"
 import { getCenterToday } from "@/lib/dates"
 import { toChoiceOptions } from "@/lib/options"
 import type { ScreenProps } from "@/lib/routes"
@@ -24,7 +22,7 @@ import { TASK_TYPES } from "./task-status"
 const TYPE_OPTIONS = toChoiceOptions(TASK_TYPES)
 
 export function TaskFormScreen({ route }: ScreenProps<"TaskForm">): ReactNode {
-  const { taskId, ticketId, ...source } = route.params ?? {}
+  const { taskId, ...source } = route.params ?? {}
   const today = getCenterToday(useCurrentCenter().timezone)
   if (taskId) {
     return (
@@ -33,27 +31,23 @@ export function TaskFormScreen({ route }: ScreenProps<"TaskForm">): ReactNode {
       </FormRecordLoader>
     )
   }
-  if (!ticketId) return <TaskForm defaultValues={getNewTaskValues(source, today)} />
-  return (
-    <FormRecordLoader title="New task" definition={defineTicketQuery(ticketId)}>
-      {(ticket) => <TaskForm ticket={ticket} defaultValues={getNewTaskValues(ticket, today)} />}
-    </FormRecordLoader>
-  )
+  return <TaskForm defaultValues={getNewTaskValues(source, today)} />
 }
 
 type TaskFormProps = {
   defaultValues: TaskFormValues
   /** The task to edit. */
   taskId?: string
-  /** The ticket to convert. */
-  ticket?: Ticket
+  /** The ticket to convert, which `subject` names above the fields. */
+  ticketId?: string
+  subject?: ReactNode
 }
 
 function describeCreation({ assigneeName }: Task): string {
   return assigneeName ? `Task sent to ${assigneeName}` : "Task created"
 }
 
-function TaskForm({ defaultValues, taskId, ticket }: TaskFormProps): ReactNode {
+export function TaskForm({ defaultValues, taskId, ticketId, subject }: TaskFormProps): ReactNode {
   const navigation = useNavigation()
   const cacheRecord = useRecordCache()
   const creation = useApiMutation(createTask)
@@ -65,11 +59,11 @@ function TaskForm({ defaultValues, taskId, ticket }: TaskFormProps): ReactNode {
     saveValues: ({ version, ...body }) =>
       taskId
         ? update.mutateAsync({ ...body, taskId, version })
-        : creation.mutateAsync({ ...body, ticketId: ticket?.id, idempotencyKey }),
+        : creation.mutateAsync({ ...body, ticketId, idempotencyKey }),
     confirmation: taskId ? "Task saved" : describeCreation,
     onSaved(task) {
       cacheRecord(defineTaskQuery(task.id), task)
-      if (taskId || ticket) navigation.goBack()
+      if (taskId || ticketId) navigation.goBack()
       else navigation.dispatch(StackActions.replace("Task", { taskId: task.id }))
     },
   })
@@ -80,7 +74,7 @@ function TaskForm({ defaultValues, taskId, ticket }: TaskFormProps): ReactNode {
       form={form}
       submitLabel={taskId ? "Save" : "Create task"}
     >
-      {ticket && <TicketSubject ticket={ticket} />}
+      {subject}
       <TextField
         control={control}
         name="title"

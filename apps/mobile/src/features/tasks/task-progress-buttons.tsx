@@ -4,7 +4,7 @@ import type { Task, TaskProgress } from "@/api/schema"
 import { Button } from "@/components/ui/button"
 import { ConfirmSheet } from "@/components/ui/confirm-sheet"
 import { useToaster } from "@/components/ui/toast"
-import { formatTicketNumber } from "@/features/tickets/ticket-view"
+import { formatTicketNumber } from "@/lib/text"
 import { useDisclosure } from "@/lib/use-disclosure"
 import { useTaskUpdate } from "./use-task-update"
 

@@ -7,22 +7,26 @@ export const TASK_LIST_KEY = ["tasks", "list"]
 export function defineTaskListQuery(
   status: TaskStatusFilter,
   mine: boolean,
+  q?: string,
 ): PagedQueryDefinition<Task> {
   return {
-    key: [...TASK_LIST_KEY, { status, mine }],
+    key: [...TASK_LIST_KEY, { status, mine, q }],
     fetchPage: ({ api, centerId }, cursor) =>
       api.GET("/centers/{centerId}/tasks", {
-        params: { path: { centerId }, query: { status, mine, cursor } },
+        params: { path: { centerId }, query: { status, mine, q, cursor } },
       }),
   }
 }
 
-export function defineTaskCountsQuery(mine: boolean): RecordQueryDefinition<TaskCounts> {
+export function defineTaskCountsQuery(
+  mine: boolean,
+  q?: string,
+): RecordQueryDefinition<TaskCounts> {
   return {
-    key: ["tasks", "counts", { mine }],
+    key: ["tasks", "counts", { mine, q }],
     fetchRecord: ({ api, centerId }) =>
       api.GET("/centers/{centerId}/task-counts", {
-        params: { path: { centerId }, query: { mine } },
+        params: { path: { centerId }, query: { mine, q } },
       }),
   }
 }

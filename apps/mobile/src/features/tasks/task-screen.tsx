@@ -37,6 +37,7 @@ export function TaskScreen({ route }: ScreenProps<"Task">): ReactNode {
     <RecordScreen
       title="Task"
       query={{ ...query, data }}
+      inlineRecordId={taskId}
       renderActions={(task) => isAdmin && isTaskOpen(task) && <TaskAdminMenu task={task} />}
       renderFooter={renderFooter}
     >

@@ -2,7 +2,7 @@ import type { Task, TaskStatus, TaskStatusFilter, TaskType } from "@/api/schema"
 import type { IconName } from "@/components/ui/icon"
 import type { Status } from "@/components/ui/text"
 import { countDaysBetween, formatRelativeDate } from "@/lib/dates"
-import { formatCount } from "@/lib/text"
+import { formatCount, formatTicketNumber, includesText, joinCaption } from "@/lib/text"
 
 type TaskState = Pick<Task, "status" | "dueDate">
 
@@ -34,6 +34,12 @@ export function formatDueDate(task: TaskState, today: string): string {
   if (isTaskOpen(task) && dayOffset > 1) return `Due in ${dayOffset} days`
   const date = formatRelativeDate(task.dueDate, today)
   return `Due ${Math.abs(dayOffset) <= 1 ? date.toLowerCase() : date}`
+}
+
+/** Applies a search on the phone, to cached tasks. */
+export function matchesTaskSearch({ title, assigneeName, ticket }: Task, term = ""): boolean {
+  const ticketText = ticket && joinCaption(formatTicketNumber(ticket), ticket.unitCode)
+  return includesText(joinCaption(title, assigneeName, ticketText), term)
 }
 
 /** Applies a list's status filter on the phone, to cached tasks. */

@@ -1,25 +1,31 @@
 import { useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
-import { useRecordQuery } from "@/api/queries"
 import type { TaskCounts, TaskStatusFilter } from "@/api/schema"
 import { useCurrentCenter, useCurrentUser } from "@/api/session-context"
 import { type ChipOption, Chips } from "@/components/ui/chips"
 import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
+import { SearchField, SearchToggle, useSearch } from "@/components/ui/search-field"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
+import { useCountedList } from "@/components/ui/use-counted-list"
 import { useFilteredList } from "@/components/ui/use-filtered-list"
 import { getCenterToday } from "@/lib/dates"
+import { toChoiceOptions } from "@/lib/options"
 import type { TaskListParams } from "@/lib/routes"
+import { formatLimitedCount } from "@/lib/text"
 import { useListParams } from "@/lib/use-list-params"
 import { defineTaskCountsQuery, defineTaskListQuery } from "./task-queries"
 import { TaskRow } from "./task-row"
-import { matchesTaskFilter, TASK_STATUSES } from "./task-status"
+import { matchesTaskFilter, matchesTaskSearch, TASK_STATUSES } from "./task-status"
 
 const SCOPE_OPTIONS: ChipOption<boolean>[] = [
   { value: true, label: "Mine" },
   { value: false, label: "All" },
 ]
+
+/** The chips share the header with the title and the search button. */
+const MAX_SCOPE_FONT_SCALE = 1.15
 
 const EMPTY_TITLES: Record<TaskStatusFilter, string> = {
   open: "No open tasks",
@@ -32,17 +38,24 @@ const EMPTY_TITLES: Record<TaskStatusFilter, string> = {
   cancelled: "No cancelled tasks",
 }
 
-function getTaskTabs(counts: TaskCounts | undefined): TabOption<TaskStatusFilter>[] {
-  return [
-    { value: "open", label: "Open", count: counts?.open },
-    { value: "today", label: "Today", count: counts?.today },
-    { value: "overdue", label: "Overdue", count: counts?.overdue },
-    { value: "unassigned", label: "Unassigned", count: counts?.unassigned },
-    { value: "pending", label: TASK_STATUSES.pending.label, count: counts?.pending },
-    { value: "in_progress", label: TASK_STATUSES.in_progress.label, count: counts?.inProgress },
-    { value: "done", label: TASK_STATUSES.done.label },
-    { value: "cancelled", label: TASK_STATUSES.cancelled.label },
-  ]
+const TASK_TABS: TabOption<TaskStatusFilter>[] = [
+  { value: "open", label: "Open" },
+  { value: "today", label: "Today" },
+  { value: "overdue", label: "Overdue" },
+  { value: "unassigned", label: "Unassigned" },
+  ...toChoiceOptions(TASK_STATUSES),
+]
+
+/** The server stops counting done and cancelled tasks above this number. */
+const MAX_FINISHED_COUNT = 999
+
+function toTabCounts(counts: TaskCounts): Record<TaskStatusFilter, number | string> {
+  return {
+    ...counts,
+    in_progress: counts.inProgress,
+    done: formatLimitedCount(counts.done, MAX_FINISHED_COUNT),
+    cancelled: formatLimitedCount(counts.cancelled, MAX_FINISHED_COUNT),
+  }
 }
 
 export function TasksScreen(): ReactNode {
@@ -57,16 +70,22 @@ function TaskList({ params }: { params: TaskListParams }): ReactNode {
   const today = getCenterToday(useCurrentCenter().timezone)
   const [status, setStatus] = useState(params?.status ?? "open")
   const [isMine, setIsMine] = useState(params?.mine ?? !isAdmin)
-  const countsQuery = useRecordQuery(defineTaskCountsQuery(isMine))
-  const listQuery = useFilteredList(
-    defineTaskListQuery(status, isMine),
-    defineTaskListQuery("open", isMine),
-    (task) => matchesTaskFilter(task, status, today),
+  const [isSearching, setIsSearching] = useState(false)
+  const search = useSearch()
+  const { query, counts } = useCountedList(
+    useFilteredList(
+      defineTaskListQuery(status, isMine, search.term),
+      defineTaskListQuery("open", isMine),
+      (task) => matchesTaskFilter(task, status, today) && matchesTaskSearch(task, search.term),
+    ),
+    defineTaskCountsQuery(isMine, search.term),
   )
-  const refetch = (): Promise<unknown> => Promise.all([listQuery.refetch(), countsQuery.refetch()])
-  const tabs = getTaskTabs(countsQuery.data).filter(
-    ({ value }) => !isMine || value !== "unassigned",
-  )
+  const tabs = TASK_TABS.filter(({ value }) => !isMine || value !== "unassigned")
+
+  function toggleSearch(): void {
+    search.setTerm(undefined)
+    setIsSearching(!isSearching)
+  }
 
   function changeScope(nextIsMine: boolean): void {
     setIsMine(nextIsMine)
@@ -77,21 +96,38 @@ function TaskList({ params }: { params: TaskListParams }): ReactNode {
     <Screen
       title="Tasks"
       actions={
-        <View className="pr-3">
-          <Chips
-            label="Whose tasks"
-            options={SCOPE_OPTIONS}
-            value={isMine}
-            onChange={changeScope}
-          />
-        </View>
+        <>
+          <View className="mr-1">
+            <Chips
+              label="Whose tasks"
+              options={SCOPE_OPTIONS}
+              value={isMine}
+              maxFontScale={MAX_SCOPE_FONT_SCALE}
+              onChange={changeScope}
+            />
+          </View>
+          <SearchToggle isSearching={isSearching} onPress={toggleSearch} />
+        </>
       }
     >
       <PagedList
-        query={{ ...listQuery, refetch }}
+        query={query}
         getKey={(task) => task.id}
         renderItem={(task) => <TaskRow task={task} />}
-        filters={<Tabs options={tabs} value={status} onChange={setStatus} />}
+        filters={
+          <>
+            {isSearching && (
+              <SearchField search={search} placeholder="Title, person, unit or ticket" autoFocus />
+            )}
+            <Tabs
+              options={tabs}
+              counts={counts && toTabCounts(counts)}
+              value={status}
+              onChange={setStatus}
+            />
+          </>
+        }
+        activeFilter={search.activeFilter}
         emptyState={{
           icon: "checkbox-outline",
           title: EMPTY_TITLES[status],

@@ -10,7 +10,7 @@ import { useAppForm } from "@/components/form/use-app-form"
 import { useQueueConfirmation } from "@/components/form/use-queue-confirmation"
 import { PhotoField } from "@/components/photos/photo-field"
 import { PRIORITY_OPTIONS } from "@/components/ui/priority"
-import { premisesOptions } from "@/features/premises/premises-options"
+import { premisesOptions } from "@/features/partners/premises-options"
 import type { ScreenProps } from "@/lib/routes"
 import { useEnqueue, useMutationQueue, useQueueEntries } from "@/offline/use-queue"
 import {

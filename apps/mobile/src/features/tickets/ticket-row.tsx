@@ -5,11 +5,11 @@ import { PRIORITIES, PrioritySuffix } from "@/components/ui/priority"
 import { Row } from "@/components/ui/row"
 import { IconTile } from "@/components/ui/tile"
 import { formatAge } from "@/lib/dates"
-import { joinCaption } from "@/lib/text"
+import { formatTicketNumber, joinCaption } from "@/lib/text"
 import { getSyncStatus, hasFailed } from "@/offline/queue-entry"
 import { useQueueEntries } from "@/offline/use-queue"
 import { CATEGORIES } from "./ticket-labels"
-import { formatTicketNumber, getTicketStatus, isTicketOpen, type TicketView } from "./ticket-view"
+import { getTicketStatus, isTicketOpen, type TicketView } from "./ticket-view"
 
 function TicketTile({ ticket: { entry, category, status } }: { ticket: TicketView }): ReactNode {
   if (entry && hasFailed(entry)) return <IconTile icon="alert" tint="danger" />

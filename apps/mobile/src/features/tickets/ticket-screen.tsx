@@ -16,14 +16,14 @@ import { EntryActions } from "@/features/sync/entry-actions"
 import { defineTaskQuery } from "@/features/tasks/task-queries"
 import { TaskRow } from "@/features/tasks/task-row"
 import type { ScreenProps } from "@/lib/routes"
-import { joinCaption } from "@/lib/text"
+import { formatTicketNumber, joinCaption } from "@/lib/text"
 import { toStoredPhotos } from "@/offline/photo"
 import { hasFailed } from "@/offline/queue-entry"
 import { ResolvedTicketButtons, TicketHeaderActions } from "./ticket-actions"
 import { TicketComments } from "./ticket-comments"
 import { CATEGORIES } from "./ticket-labels"
 import { TicketTimeline } from "./ticket-timeline"
-import { formatTicketNumber, getTicketStatus, type TicketView } from "./ticket-view"
+import { getTicketStatus, type TicketView } from "./ticket-view"
 import { useTicket } from "./use-ticket"
 
 export function TicketScreen({ route, navigation }: ScreenProps<"Ticket">): ReactNode {
@@ -45,7 +45,7 @@ export function TicketScreen({ route, navigation }: ScreenProps<"Ticket">): Reac
     return (
       <Button
         label="Convert to task"
-        onPress={() => navigation.navigate("TaskForm", { ticketId })}
+        onPress={() => navigation.navigate("TicketConversion", { ticketId })}
       />
     )
   }
@@ -54,6 +54,7 @@ export function TicketScreen({ route, navigation }: ScreenProps<"Ticket">): Reac
     <RecordScreen
       title={`Ticket ${formatTicketNumber(query.data ?? {})}`.trim()}
       query={query}
+      inlineRecordId={ticketId}
       renderActions={(ticket) => <TicketHeaderActions ticket={ticket} />}
       renderFooter={renderFooter}
     >

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
 import { FormSubject } from "@/components/form/form-subject"
-import { joinCaption } from "@/lib/text"
+import { formatTicketNumber, joinCaption } from "@/lib/text"
 import { CATEGORIES } from "./ticket-labels"
-import { formatTicketNumber, type TicketView } from "./ticket-view"
+import type { TicketView } from "./ticket-view"
 
 export function TicketSubject({ ticket }: { ticket: TicketView }): ReactNode {
   return (

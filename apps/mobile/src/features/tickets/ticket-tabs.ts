@@ -16,15 +16,20 @@ export const EMPTY_TITLES: Record<TicketTab, string> = {
   rejected: "No rejected tickets",
 }
 
-export function getTicketTabs(counts: TicketCounts | undefined): TabOption<TicketTab>[] {
-  const totalCount = counts && counts.open + counts.resolved + counts.closed + counts.rejected
-  return [
-    { value: "all", label: "All", count: totalCount },
-    { value: "open", label: "Open", count: counts?.open },
-    ...toChoiceOptions(TICKET_STATUSES).map(({ value, label }) => ({
-      value,
-      label,
-      count: counts?.[value === "in_progress" ? "inProgress" : value],
-    })),
-  ]
+export const TICKET_TABS: TabOption<TicketTab>[] = [
+  { value: "all", label: "All" },
+  { value: "open", label: "Open" },
+  ...toChoiceOptions(TICKET_STATUSES),
+]
+
+/** Returns the count of each tab. A queued ticket counts as new. */
+export function toTabCounts(counts: TicketCounts, queuedCount: number): Record<TicketTab, number> {
+  const open = counts.open + queuedCount
+  return {
+    ...counts,
+    all: open + counts.resolved + counts.closed + counts.rejected,
+    open,
+    new: counts.new + queuedCount,
+    in_progress: counts.inProgress,
+  }
 }

@@ -1,6 +1,6 @@
 import type { Ticket, TicketSummary, User } from "@/api/schema"
 import type { Status } from "@/components/ui/text"
-import { includesText, joinCaption } from "@/lib/text"
+import { formatTicketNumber, includesText, joinCaption } from "@/lib/text"
 import { getSyncStatus, type QueueEntry } from "@/offline/queue-entry"
 import { TICKET_STATUSES } from "./ticket-labels"
 import type { TicketFilter } from "./ticket-queries"
@@ -49,10 +49,6 @@ export function prependQueuedTickets(
 
 export function isTicketOpen({ status }: TicketView): boolean {
   return status === "new" || status === "assigned" || status === "in_progress"
-}
-
-export function formatTicketNumber({ number }: Pick<TicketView, "number">): string {
-  return number === undefined ? "" : `#${number}`
 }
 
 export function getTicketStatus({ entry, status }: TicketView): Status {

@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
-import { type PagedQueryState, useRecordQuery } from "@/api/queries"
-import type { TicketCounts } from "@/api/schema"
-import { IconButton, TextButton } from "@/components/ui/button"
+import { TextButton } from "@/components/ui/button"
 import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
-import { SearchField, useSearch } from "@/components/ui/search-field"
+import { SearchField, SearchToggle, useSearch } from "@/components/ui/search-field"
 import { Tabs } from "@/components/ui/tabs"
 import { Text } from "@/components/ui/text"
+import { type CountedList, useCountedList } from "@/components/ui/use-counted-list"
 import { useFilteredList } from "@/components/ui/use-filtered-list"
 import type { TicketListParams } from "@/lib/routes"
 import { joinCaption } from "@/lib/text"
@@ -22,7 +21,7 @@ import {
   type TicketFilter,
 } from "./ticket-queries"
 import { TicketRow } from "./ticket-row"
-import { EMPTY_TITLES, getTicketTabs, type TicketTab } from "./ticket-tabs"
+import { EMPTY_TITLES, TICKET_TABS, type TicketTab, toTabCounts } from "./ticket-tabs"
 import { matchesTicketFilter, prependQueuedTickets, type TicketView } from "./ticket-view"
 import { useQueuedTickets } from "./use-ticket"
 
@@ -33,29 +32,20 @@ export function TicketsScreen(): ReactNode {
 }
 
 /** Queries a list and its status counts, both including queued tickets. */
-function useTicketList(filter: TicketFilter): {
-  query: PagedQueryState<TicketView>
-  counts: TicketCounts | undefined
-} {
+function useTicketList(filter: TicketFilter): CountedList<TicketView, Record<TicketTab, number>> {
   const matchesFilter = (ticket: TicketView): boolean => matchesTicketFilter(ticket, filter)
   const { status: _status, ...countFilter } = filter
-  const listQuery = useFilteredList(defineTicketListQuery(filter), openTicketsQuery, matchesFilter)
-  const countsQuery = useRecordQuery(defineTicketCountsQuery(countFilter))
+  const { query, counts } = useCountedList(
+    useFilteredList(defineTicketListQuery(filter), openTicketsQuery, matchesFilter),
+    defineTicketCountsQuery(countFilter),
+  )
   const countedTickets = useQueuedTickets().filter((ticket) =>
     matchesTicketFilter(ticket, countFilter),
   )
   const queuedTickets = countedTickets.filter(matchesFilter)
   const data =
-    queuedTickets.length > 0
-      ? prependQueuedTickets(queuedTickets, listQuery.data ?? [])
-      : listQuery.data
-  const refetch = (): Promise<unknown> => Promise.all([listQuery.refetch(), countsQuery.refetch()])
-  const counts = countsQuery.data && {
-    ...countsQuery.data,
-    open: countsQuery.data.open + countedTickets.length,
-    new: countsQuery.data.new + countedTickets.length,
-  }
-  return { query: { ...listQuery, data, refetch }, counts }
+    queuedTickets.length > 0 ? prependQueuedTickets(queuedTickets, query.data ?? []) : query.data
+  return { query: { ...query, data }, counts: counts && toTabCounts(counts, countedTickets.length) }
 }
 
 function TicketList({ params }: { params: TicketListParams }): ReactNode {
@@ -74,7 +64,7 @@ function TicketList({ params }: { params: TicketListParams }): ReactNode {
     category,
     premisesId: premises?.id,
   })
-  const tabs = getTicketTabs(counts).filter(({ value }) => isSearching || value !== "all")
+  const tabs = TICKET_TABS.filter(({ value }) => isSearching || value !== "all")
   const selectionLabel = joinCaption(category && CATEGORIES[category].label, premises?.label)
   const description = [search.activeFilter?.description, selectionLabel]
     .filter(Boolean)
@@ -95,14 +85,10 @@ function TicketList({ params }: { params: TicketListParams }): ReactNode {
       title="Tickets"
       actions={
         <>
-          <IconButton
-            icon={isSearching ? "close" : "search-outline"}
-            label={isSearching ? "Close search" : "Search"}
-            onPress={toggleSearch}
-          />
+          <SearchToggle isSearching={isSearching} onPress={toggleSearch} />
           <TicketFilterButton
             selection={selection}
-            matchCount={tabs.find(({ value }) => value === tab)?.count}
+            matchCount={counts?.[tab]}
             onChange={setSelection}
           />
         </>
@@ -117,7 +103,12 @@ function TicketList({ params }: { params: TicketListParams }): ReactNode {
             {isSearching && (
               <SearchField search={search} placeholder="Number, title or unit" autoFocus />
             )}
-            <Tabs options={tabs} value={tab} onChange={isSearching ? setSearchTab : setListTab} />
+            <Tabs
+              options={tabs}
+              counts={counts}
+              value={tab}
+              onChange={isSearching ? setSearchTab : setListTab}
+            />
             {selectionLabel !== "" && (
               <View className="mx-page flex-row items-center gap-4 border-b border-border">
                 <Text variant="caption" tone="muted" className="flex-1">

@@ -1,8 +1,7 @@
+import { homeQuery } from "@/api/home-query"
 import type { Ticket, TicketSummary, User } from "@/api/schema"
 import { useCurrentUser } from "@/api/session-context"
-import { homeQuery } from "@/features/home/home-queries"
-import { premisesOptions } from "@/features/premises/premises-options"
-import { cacheUpdatedTask, prefetchTasks } from "@/features/tasks/task-cache"
+import { premisesOptions } from "@/features/partners/premises-options"
 import type { CenterCache } from "@/offline/center-cache"
 import { type Prefetcher, usePrefetch } from "@/offline/use-prefetch"
 import { useQueueResponse } from "@/offline/use-queue"
@@ -46,19 +45,11 @@ function cacheCreatedTicket(cache: CenterCache, ticket: Ticket): void {
   )
 }
 
-/** Prefetches premises, open tickets and open tasks for offline use, and caches the responses of their queued writes. */
+/** Prefetches premises and open tickets for offline use, and caches the responses of their queued writes. */
 export function useTicketCache(): void {
   const user = useCurrentUser()
-  const isStaff = user.role !== "partner"
-  usePrefetch((prefetcher) =>
-    Promise.all([
-      prefetchTickets(prefetcher, user),
-      isStaff && prefetchTasks(prefetcher, true),
-      isStaff && prefetchTasks(prefetcher, false),
-    ]),
-  )
+  usePrefetch((prefetcher) => prefetchTickets(prefetcher, user))
   useQueueResponse("createTicket", cacheCreatedTicket)
-  useQueueResponse("createTaskUpdate", cacheUpdatedTask)
   useQueueResponse("createTicketComment", (cache, comment) =>
     cache.updateRecord(defineTicketQuery(comment.ticketId), (ticket) => ({
       ...ticket,

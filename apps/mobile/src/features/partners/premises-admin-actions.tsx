@@ -7,8 +7,8 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet"
 import { HeaderTextButton } from "@/components/ui/screen"
 import { SelectSheet } from "@/components/ui/select-sheet"
 import { useApiAction } from "@/components/ui/use-api-action"
-import { partnerOptions } from "@/features/partners/partner-options"
 import { useDisclosure } from "@/lib/use-disclosure"
+import { partnerOptions } from "./partner-options"
 import { updatePremises } from "./premises-queries"
 
 export function RestorePremisesButton({

@@ -1,5 +1,5 @@
-import type { RecordQueryDefinition } from "@/api/queries"
-import type { Home } from "@/api/schema"
+import type { RecordQueryDefinition } from "./queries"
+import type { Home } from "./schema"
 
 export const homeQuery: RecordQueryDefinition<Home> = {
   key: ["home"],

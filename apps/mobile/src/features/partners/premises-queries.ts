@@ -1,5 +1,11 @@
 import type { ApiScope, PagedQueryDefinition, RecordQueryDefinition } from "@/api/queries"
-import type { operations, Premises, PremisesInput, PremisesPatch } from "@/api/schema"
+import type {
+  operations,
+  Premises,
+  PremisesCounts,
+  PremisesInput,
+  PremisesPatch,
+} from "@/api/schema"
 import type { ApiCall } from "@/api/transport"
 
 type PremisesFilter = operations["listPremises"]["parameters"]["query"]
@@ -10,6 +16,18 @@ export function definePremisesListQuery(filter: PremisesFilter): PagedQueryDefin
     fetchPage: ({ api, centerId }, cursor) =>
       api.GET("/centers/{centerId}/premises", {
         params: { path: { centerId }, query: { ...filter, cursor } },
+      }),
+  }
+}
+
+export function definePremisesCountsQuery(
+  filter: operations["countPremises"]["parameters"]["query"],
+): RecordQueryDefinition<PremisesCounts> {
+  return {
+    key: ["premises", "counts", filter],
+    fetchRecord: ({ api, centerId }) =>
+      api.GET("/centers/{centerId}/premises-counts", {
+        params: { path: { centerId }, query: filter },
       }),
   }
 }

@@ -16,7 +16,7 @@ test("a duplicate unit code is refused at its field", async () => {
 
 test("a restored unit takes a partner", async () => {
   await renderApp("admin", "/premises")
-  await selectTab("Archived")
+  await selectTab(/^Archived/)
   await pressButton("C-9")
   await pressButton("Restore unit")
 

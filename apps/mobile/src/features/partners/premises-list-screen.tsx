@@ -5,8 +5,9 @@ import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
 import { SearchField, useSearch } from "@/components/ui/search-field"
 import { type TabOption, Tabs } from "@/components/ui/tabs"
+import { useCountedList } from "@/components/ui/use-counted-list"
 import type { ScreenProps } from "@/lib/routes"
-import { definePremisesListQuery } from "./premises-queries"
+import { definePremisesCountsQuery, definePremisesListQuery } from "./premises-queries"
 import { PremisesRow } from "./premises-row"
 
 const FILTERS = {
@@ -38,7 +39,10 @@ const EMPTY_TEXTS: Record<Tab, { title: string; message: string }> = {
 export function PremisesListScreen({ navigation }: ScreenProps<"PremisesList">): ReactNode {
   const [tab, setTab] = useState<Tab>("all")
   const search = useSearch()
-  const query = usePagedQuery(definePremisesListQuery({ ...FILTERS[tab], q: search.term }))
+  const { query, counts } = useCountedList(
+    usePagedQuery(definePremisesListQuery({ ...FILTERS[tab], q: search.term })),
+    definePremisesCountsQuery({ q: search.term }),
+  )
   const openForm = (): void => navigation.navigate("PremisesForm")
   return (
     <Screen
@@ -49,8 +53,13 @@ export function PremisesListScreen({ navigation }: ScreenProps<"PremisesList">):
         query={query}
         filters={
           <>
-            <SearchField search={search} placeholder="Search unit or store" />
-            <Tabs options={TABS} value={tab} onChange={setTab} />
+            <SearchField search={search} placeholder="Unit or store" />
+            <Tabs
+              options={TABS}
+              counts={counts && { ...counts, all: counts.occupied + counts.vacant }}
+              value={tab}
+              onChange={setTab}
+            />
           </>
         }
         activeFilter={search.activeFilter}
