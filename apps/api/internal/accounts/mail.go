@@ -26,12 +26,12 @@ func (s *Service) sendRequest(ctx context.Context, tx *gorm.DB, userID uuid.UUID
 
 // composeMail issues the code at send time, so it is never stored in clear and a delayed mail keeps its full lifetime.
 // The outbox discards the mail of a request that is no longer pending.
-func (s *Service) composeMail(_ context.Context, tx *gorm.DB, requestID uuid.UUID) (mail.Message, error) {
+func (s *Service) composeMail(_ context.Context, db *gorm.DB, requestID uuid.UUID) (mail.Message, error) {
 	var details CodeDetails
-	if err := selectRequests(tx).Where("password_requests.id = ? AND status = ?", requestID, requestPending).Take(&details).Error; err != nil {
+	if err := selectRequests(db).Where("password_requests.id = ? AND status = ?", requestID, requestPending).Take(&details).Error; err != nil {
 		return mail.Message{}, fmt.Errorf("get pending password request %s: %w", requestID, err)
 	}
-	code, err := issueCode(tx, requestID, details.Purpose, s.clock.Now())
+	code, err := issueCode(db, requestID, details.Purpose, s.clock.Now())
 	if err != nil {
 		return mail.Message{}, err
 	}

@@ -19,13 +19,13 @@ const mailKind = "notification"
 const RecordPagePath = "/open/centers/:centerId/:recordType/:recordId"
 
 // composeMail finds no row, and so sends nothing, once the recipient has lost access or turned e-mail off.
-func (s *Service) composeMail(_ context.Context, tx *gorm.DB, notificationID uuid.UUID) (mail.Message, error) {
+func (s *Service) composeMail(_ context.Context, db *gorm.DB, notificationID uuid.UUID) (mail.Message, error) {
 	var row struct {
 		Notification
 		Email      string
 		CenterName string
 	}
-	err := tx.Table("notifications").Select("notifications.*, users.email, centers.name AS center_name").
+	err := db.Table("notifications").Select("notifications.*, users.email, centers.name AS center_name").
 		Joins("JOIN center_memberships USING (user_id, center_id)").
 		Joins("JOIN users ON users.id = user_id AND users.active AND users.email_enabled").
 		Joins("JOIN centers ON centers.id = center_id").

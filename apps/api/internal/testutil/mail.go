@@ -16,11 +16,11 @@ type MailRecorder struct {
 }
 
 // Send implements mail.Sender.
-func (r *MailRecorder) Send(_ context.Context, message mail.Message) error {
+func (r *MailRecorder) Send(_ context.Context, messages ...mail.Message) []error {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	r.messages = append(r.messages, message)
-	return nil
+	r.messages = append(r.messages, messages...)
+	return make([]error, len(messages))
 }
 
 // DeliverMail attempts every outbox entry that is due and returns once no attempt is in progress.

@@ -96,7 +96,7 @@ func TestOutbox_WaitsBeforeRetrying(t *testing.T) {
 
 func TestOutbox_SendsEachMailOnceUnderConcurrentSweeps(t *testing.T) {
 	f := newFixture(t)
-	for range 20 {
+	for range 200 {
 		f.enqueueMail()
 	}
 
@@ -106,7 +106,7 @@ func TestOutbox_SendsEachMailOnceUnderConcurrentSweeps(t *testing.T) {
 	}
 	group.Wait()
 
-	assert.Len(t, f.server.ListMail(recipient), 20)
+	assert.Len(t, f.server.ListMail(recipient), 200)
 }
 
 func TestOutbox_RetriesEntryWithExpiredLease(t *testing.T) {
@@ -139,4 +139,26 @@ func TestOutbox_DiscardsMailToUnknownMailbox(t *testing.T) {
 
 	assert.Zero(t, f.server.CountRows("mail_outbox", "true"))
 	assert.Contains(t, f.server.Logs.String(), "mail is undeliverable")
+}
+
+func TestOutbox_RecordsResultOfEachMailInBatch(t *testing.T) {
+	smtpServer := testutil.StartSMTPServer(t)
+	f := newFixture(t, smtpServer.SetMailSender)
+	uncomposedID, rejectedID, deliveredID := f.enqueueMail(), f.enqueueMail(), f.enqueueMail()
+	f.outbox.RegisterComposer(testKind, func(_ context.Context, _ *gorm.DB, referenceID uuid.UUID) (mail.Message, error) {
+		switch referenceID.String() {
+		case uncomposedID:
+			return mail.Message{}, assert.AnError
+		case rejectedID:
+			return mail.Message{To: testutil.UnknownMailbox}, nil
+		default:
+			return mail.Message{To: recipient, Subject: referenceID.String()}, nil
+		}
+	})
+
+	f.runSweep()
+
+	assert.Equal(t, deliveredID, smtpServer.WaitForMail().Subject)
+	assert.Equal(t, 1, f.server.CountRows("mail_outbox", "reference_id = ?", uncomposedID))
+	assert.Equal(t, 1, f.server.CountRows("mail_outbox", "true"))
 }

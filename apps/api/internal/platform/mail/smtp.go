@@ -10,6 +10,8 @@ import (
 	"strings"
 
 	gomail "github.com/wneessen/go-mail"
+
+	"loggia/api/internal/platform/convert"
 )
 
 // ErrRecipientRejected marks a delivery failure that no retry can fix.
@@ -26,9 +28,9 @@ var optionsByScheme = map[string][]gomail.Option{
 
 var loopbackHosts = []string{"localhost", "127.0.0.1", "::1"}
 
-// Sender delivers one message.
+// Sender delivers messages and returns the result of each, at its index. Calls can be concurrent.
 type Sender interface {
-	Send(ctx context.Context, message Message) error
+	Send(ctx context.Context, messages ...Message) []error
 }
 
 // SMTPSender is the Sender for an SMTP server.
@@ -66,17 +68,28 @@ func NewSMTPSender(smtpURL, from string) (*SMTPSender, error) {
 	return &SMTPSender{host: parsed.Hostname(), options: options, from: from}, nil
 }
 
-// Send implements Sender with one connection per message.
-func (s *SMTPSender) Send(ctx context.Context, message Message) error {
+// Send implements Sender with one connection per call.
+func (s *SMTPSender) Send(ctx context.Context, messages ...Message) []error {
+	client, err := gomail.NewClient(s.host, s.options...)
+	if err != nil {
+		return slices.Repeat([]error{err}, len(messages))
+	}
+	if err := client.DialWithContext(ctx); err != nil {
+		return slices.Repeat([]error{err}, len(messages))
+	}
+	defer client.Close()
+	return convert.MapSlice(messages, func(message Message) error { return s.sendMessage(ctx, client, message) })
+}
+
+func (s *SMTPSender) sendMessage(ctx context.Context, client *gomail.Client, message Message) error {
+	if err := ctx.Err(); err != nil {
+		return err
+	}
 	mimeMessage, err := s.buildMIMEMessage(message)
 	if err != nil {
 		return err
 	}
-	client, err := gomail.NewClient(s.host, s.options...)
-	if err != nil {
-		return err
-	}
-	err = client.DialAndSendWithContext(ctx, mimeMessage)
+	err = client.Send(mimeMessage)
 	if mimeMessage.IsDelivered() {
 		return nil
 	}

@@ -22,7 +22,7 @@ func startSender(t *testing.T) (*mail.SMTPSender, *testutil.SMTPServer) {
 func sendMessage(t *testing.T, message mail.Message) testutil.ReceivedMail {
 	sender, smtpServer := startSender(t)
 	message.To = "ana@example.test"
-	require.NoError(t, sender.Send(t.Context(), message))
+	require.NoError(t, sender.Send(t.Context(), message)[0])
 	return smtpServer.WaitForMail()
 }
 
@@ -57,7 +57,7 @@ func TestSend_ReportsRejectedRecipient(t *testing.T) {
 	sender, _ := startSender(t)
 
 	for _, address := range []string{testutil.UnknownMailbox, "ana@example.test\r\nBcc: other@example.test"} {
-		assert.ErrorIs(t, sender.Send(t.Context(), mail.Message{To: address}), mail.ErrRecipientRejected)
+		assert.ErrorIs(t, sender.Send(t.Context(), mail.Message{To: address})[0], mail.ErrRecipientRejected)
 	}
 }
 
