@@ -3,6 +3,7 @@ package contracts
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -23,12 +24,14 @@ const viewStatement = `
 		(SELECT company_name FROM partners WHERE id = contracts.partner_id) AS partner_name,
 		(SELECT unit_code FROM premises WHERE id = contracts.premises_id) AS unit_code,
 		(SELECT area_m2 FROM premises WHERE id = contracts.premises_id) AS area_m2,
-		status, end_date - today AS days_left,
+		status, today, end_date - today AS days_left,
 		(DATE '10000-01-01' - end_date) * CASE WHEN status IN ('expired', 'terminated') THEN 1 ELSE -1 END AS sort_key
 	FROM contracts
 	CROSS JOIN CAST(? AS date) AS today
 	CROSS JOIN LATERAL (SELECT get_contract_status(start_date, end_date, terminated_at, today) AS status) AS derived
 	WHERE contracts.center_id = ?`
+
+var currentStatuses = []openapi.ContractStatus{openapi.ContractStatusDraft, openapi.ContractStatusActive, openapi.ContractStatusExpiring}
 
 var contractKeyset = pagination.NewKeyset("sort_key", "id", pagination.Ascending,
 	func(view ContractView) (int32, uuid.UUID) { return view.SortKey, view.ID })
@@ -47,14 +50,25 @@ func (s *Service) ListContracts(ctx context.Context, principal access.Principal,
 
 // CountContracts counts by status the contracts that principal may see and that match filter.
 func (s *Service) CountContracts(ctx context.Context, principal access.Principal, centerID uuid.UUID, filter ContractFilter) (openapi.ContractCounts, error) {
-	var counts openapi.ContractCounts
-	err := s.filterContracts(ctx, principal, centerID, filter).Select(`count(*) FILTER (WHERE status = 'draft') AS draft,
-		count(*) FILTER (WHERE status = 'active') AS active, count(*) FILTER (WHERE status = 'expiring') AS expiring,
-		count(*) FILTER (WHERE status = 'expired') AS expired, count(*) FILTER (WHERE status = 'terminated') AS terminated`).Find(&counts).Error
+	var rows []struct {
+		Status        openapi.ContractStatus
+		ContractCount int
+	}
+	err := s.filterContracts(ctx, principal, centerID, filter).Select("status, count(*) AS contract_count").Group("status").Find(&rows).Error
 	if err != nil {
 		return openapi.ContractCounts{}, fmt.Errorf("count contracts of center %s: %w", centerID, err)
 	}
-	return counts, nil
+	counts := map[openapi.ContractStatus]int{}
+	for _, row := range rows {
+		counts[row.Status] = row.ContractCount
+	}
+	return openapi.ContractCounts{
+		Draft:      counts[openapi.ContractStatusDraft],
+		Active:     counts[openapi.ContractStatusActive],
+		Expiring:   counts[openapi.ContractStatusExpiring],
+		Expired:    counts[openapi.ContractStatusExpired],
+		Terminated: counts[openapi.ContractStatusTerminated],
+	}, nil
 }
 
 // GetContract returns a contract that principal may see, with its documents for an administrator.
@@ -73,7 +87,7 @@ func (s *Service) AddHomeCounts(ctx context.Context, principal access.Principal,
 	if !principal.IsAdmin() {
 		return nil
 	}
-	contractCounts, err := s.CountContracts(ctx, principal, centerID, ContractFilter{})
+	contractCounts, err := s.CountContracts(ctx, principal, centerID, ContractFilter{Status: new(openapi.ContractStatusExpiring)})
 	counts.ExpiringContracts = contractCounts.Expiring
 	return err
 }
@@ -82,6 +96,10 @@ func (s *Service) filterContracts(ctx context.Context, principal access.Principa
 	query := s.selectVisibleContracts(ctx, principal, centerID)
 	if filter.Status != nil {
 		query = query.Where("status = ?", *filter.Status)
+	}
+	if filter.Status != nil && slices.Contains(currentStatuses, *filter.Status) {
+		// The status implies this condition, which unlike the status can use an index.
+		query = query.Where("end_date >= today")
 	}
 	if filter.PremisesID != nil {
 		query = query.Where("premises_id = ?", *filter.PremisesID)

@@ -111,7 +111,7 @@ func (s *Service) ListAttendees(ctx context.Context, principal access.Principal,
 		Joins("JOIN partners ON partners.id = event_registrations.partner_id").
 		Where("event_id = ?", eventID)
 	if search != nil {
-		query = query.Where(partners.BuildSearchCondition(db, event.CenterID, *search))
+		query = partners.FilterBySearch(db, query, event.CenterID, *search)
 	}
 	return pagination.FindPage(query, attendeeKeyset, request)
 }

@@ -44,7 +44,7 @@ func (s *Service) ListConversations(ctx context.Context, principal access.Princi
 	}
 	query := filterByScope(selectConversations(s.filterByCenter(ctx, centerID)), principal)
 	if search != nil {
-		query = query.Where(partners.BuildSearchCondition(s.db, centerID, *search)).
+		query = partners.FilterBySearch(s.db, query, centerID, *search).
 			Where("last_sequence > 0 OR NOT partners.archived")
 	} else if !principal.IsPartner() {
 		query = query.Where("last_sequence > 0")

@@ -125,7 +125,7 @@ func (s *Service) filterPartners(ctx context.Context, principal access.Principal
 	if search == nil {
 		return query
 	}
-	condition := BuildSearchCondition(db, centerID, *search)
+	condition := buildSearchCondition(db, centerID, *search)
 	if canReadTaxID(principal) {
 		condition = condition.Or(database.MatchCode(*search, "search_code"))
 	}

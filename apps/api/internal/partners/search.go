@@ -17,8 +17,14 @@ func SearchPartners(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
 	return db.Table("partners").Where("center_id = ?", centerID).Where(database.MatchText(term, "company_name"))
 }
 
-// BuildSearchCondition matches the company name, the contact and the units of a query's partners table.
-func BuildSearchCondition(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
+// FilterBySearch keeps the rows of query, which joins partners, whose partner matches term.
+// Naming the center keeps the planner from matching the partners of every center.
+func FilterBySearch(db, query *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
+	return query.Where("partners.center_id = ?", centerID).Where(buildSearchCondition(db, centerID, term))
+}
+
+// buildSearchCondition matches the company name, the contact and the unit codes.
+func buildSearchCondition(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
 	return db.Where("partners.id IN (?)", SearchPremises(db, centerID, term).Select("partner_id")).
 		Or(database.MatchText(term, "partners.company_name", "partners.contact_name"))
 }

@@ -59,7 +59,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 p-0 font-medium text-[16px] text-foreground"
+        className="min-h-12 min-w-0 flex-1 py-0 pl-0 pr-2 font-medium text-[16px] text-foreground"
       />
       {text !== "" && (
         <IconButton

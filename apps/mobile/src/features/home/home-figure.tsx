@@ -8,6 +8,9 @@ import { Text } from "@/components/ui/text"
 import type { TabParams } from "@/lib/routes"
 import { useIsCompact } from "@/theme/use-is-compact"
 
+/** Above this scale the second link runs into the buildings of the artwork. */
+const MAX_LINK_FONT_SCALE = 1.4
+
 type CountLink = {
   countName: keyof HomeCounts
   label: string
@@ -74,7 +77,11 @@ export function HomeFigure({ counts }: { counts: HomeCounts }): ReactNode {
           onPress={() => openList(secondary)}
           className="-mb-4 -mt-3 min-h-12 max-w-full flex-row items-center gap-1 active:opacity-60"
         >
-          <Text variant="captionStrong" className="shrink">
+          <Text
+            variant="captionStrong"
+            maxFontSizeMultiplier={MAX_LINK_FONT_SCALE}
+            className="shrink"
+          >
             {counts[secondary.countName]} {(isCompact && secondary.compactLabel) || secondary.label}
           </Text>
           <Icon name="arrow-forward" size={16} />

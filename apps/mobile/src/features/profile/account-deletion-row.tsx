@@ -1,7 +1,6 @@
 import type { ReactNode } from "react"
 import { useCurrentCenter, useCurrentUser } from "@/api/session-context"
 import { useWriteWithUserReload } from "@/api/user-reload"
-import { TextButton } from "@/components/ui/button"
 import { ConfirmSheet } from "@/components/ui/confirm-sheet"
 import { Chevron, Row } from "@/components/ui/row"
 import { IconTile } from "@/components/ui/tile"
@@ -24,7 +23,8 @@ export function AccountDeletionRow(): ReactNode {
         leading={<IconTile icon="hourglass-outline" tint="warning" />}
         title="Deletion requested"
         caption={formatDateTime(deletionRequestedAt, timezone)}
-        trailing={<TextButton label="Withdraw" onPress={withdrawal.runAction} />}
+        status={{ label: "Withdraw", tone: "primary" }}
+        onPress={withdrawal.runAction}
       />
     )
   }

@@ -12,7 +12,14 @@ ALTER TABLE tasks ADD search_title text GENERATED ALWAYS AS (normalize_search_te
 CREATE INDEX tasks_search_title_idx ON tasks USING gin (center_id, search_title gin_trgm_ops)
     WITH (gin_pending_list_limit = 256);
 
+-- The counts of filter tabs read only these indexes.
+CREATE INDEX checklists_status_idx ON checklists (center_id, status);
+CREATE INDEX contracts_end_date_idx ON contracts (center_id, end_date) INCLUDE (start_date, terminated_at);
+DROP INDEX contracts_center_id_idx;
+
 -- +goose Down
+CREATE INDEX contracts_center_id_idx ON contracts (center_id);
+DROP INDEX contracts_end_date_idx, checklists_status_idx;
 ALTER TABLE tasks DROP search_title;
 ALTER TABLE inventory_items DROP search_code;
 ALTER TABLE partners DROP search_code;
