@@ -148,3 +148,28 @@ func TestPartnerList_OmitsRowsOfOtherPartner(t *testing.T) {
 		}
 	}
 }
+
+// A search joins its conditions with OR, which must not escape the conditions of the scope.
+func TestEverySearch_StaysWithinUnsearchedList(t *testing.T) {
+	t.Parallel()
+	instance := testutil.NewServer(t)
+
+	for _, operation := range listPagedOperations() {
+		if operation.parameters.GetByInAndName("query", "q") == nil {
+			continue
+		}
+		newListScenario(t, instance, operation.id)
+		scenario := newListScenario(t, instance, operation.id)
+		for _, caller := range []caller{callerAdmin, callerOtherPartner} {
+			if !isSuccess(expectedStatuses[operation.id][slices.Index(callers[:], caller)]) {
+				continue
+			}
+			visibleItems := scenario.fetchPage(caller, operation.id, 100).Items
+			for _, term := range []string{"u", "e", "1"} {
+				request := scenario.buildRequestAs(caller, operation.id)
+				request.query.Set("q", term)
+				assert.Subset(t, visibleItems, testutil.Decode[listPage](request.send(), http.StatusOK).Items, "%s?q=%s as %s", operation.id, term, caller)
+			}
+		}
+	}
+}

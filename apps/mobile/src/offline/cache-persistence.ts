@@ -16,7 +16,7 @@ import { serializeCache } from "./cache-serialization"
 
 const STORAGE_KEY = "loggia:cache"
 /** Increase it when a cached response or a query key changes shape; the old cache is then dropped. */
-const FORMAT_VERSION = 1
+const FORMAT_VERSION = 2
 const SAVE_DELAY_MS = 1_000
 
 export type CachePersistence = {
