@@ -1,5 +1,5 @@
 -- +goose Up
--- People type a code such as A-12 with other separators or none.
+-- Strips separators, so that the search terms "a12" and "a 12" match the code A-12.
 CREATE FUNCTION normalize_search_code(value text) RETURNS text
     LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
     RETURN translate(normalize_search_text(value), ' -./', '');

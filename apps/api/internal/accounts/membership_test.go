@@ -11,19 +11,19 @@ import (
 	"loggia/api/internal/testutil"
 )
 
-// sharedCenters is two centers with the same two administrators. colleague has its Employee row of removedCenter.
+// sharedCenters is two centers with the same two administrators. otherAdmin has its Employee row of removedCenter.
 type sharedCenters struct {
 	keptCenter, removedCenter testutil.Center
-	admin, colleague          testutil.Actor
+	admin, otherAdmin         testutil.Actor
 	keptEmployeeID            uuid.UUID
 }
 
 func newSharedCenters(server *testutil.Server) sharedCenters {
 	keptCenter, removedCenter := server.CreateCenter(), server.CreateCenter()
-	colleague := keptCenter.CreateAdmin()
+	otherAdmin := keptCenter.CreateAdmin()
 	return sharedCenters{
-		keptCenter: keptCenter, removedCenter: removedCenter, keptEmployeeID: colleague.Employee.ID,
-		admin: removedCenter.AddStaffMember(keptCenter.CreateAdmin()), colleague: removedCenter.AddStaffMember(colleague),
+		keptCenter: keptCenter, removedCenter: removedCenter, keptEmployeeID: otherAdmin.Employee.ID,
+		admin: removedCenter.AddStaffMember(keptCenter.CreateAdmin()), otherAdmin: removedCenter.AddStaffMember(otherAdmin),
 	}
 }
 
@@ -43,19 +43,19 @@ func TestRemoveAdministrator_EndsAccessToOneCenter(t *testing.T) {
 	t.Parallel()
 	c := newSharedCenters(testutil.NewServer(t))
 
-	c.removeAdministrator(c.colleague).RequireStatus(http.StatusNoContent)
+	c.removeAdministrator(c.otherAdmin).RequireStatus(http.StatusNoContent)
 
-	c.colleague.Get(c.removedCenter.BuildPath("/home")).RequireStatus(http.StatusNotFound)
-	c.colleague.Get(c.keptCenter.BuildPath("/home")).RequireStatus(http.StatusOK)
+	c.otherAdmin.Get(c.removedCenter.BuildPath("/home")).RequireStatus(http.StatusNotFound)
+	c.otherAdmin.Get(c.keptCenter.BuildPath("/home")).RequireStatus(http.StatusOK)
 }
 
 func TestRemoveAdministrator_UnassignsTasksOfThatCenterOnly(t *testing.T) {
 	t.Parallel()
 	c := newSharedCenters(testutil.NewServer(t))
 	c.postTask(c.keptCenter, c.keptEmployeeID).RequireStatus(http.StatusCreated)
-	c.postTask(c.removedCenter, c.colleague.Employee.ID).RequireStatus(http.StatusCreated)
+	c.postTask(c.removedCenter, c.otherAdmin.Employee.ID).RequireStatus(http.StatusCreated)
 
-	c.removeAdministrator(c.colleague).RequireStatus(http.StatusNoContent)
+	c.removeAdministrator(c.otherAdmin).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, 1, c.countUnassignedTasks(c.removedCenter))
 	assert.Equal(t, 0, c.countUnassignedTasks(c.keptCenter))
@@ -64,23 +64,23 @@ func TestRemoveAdministrator_UnassignsTasksOfThatCenterOnly(t *testing.T) {
 func TestRemoveAdministrator_StaysUnassignableAfterReactivation(t *testing.T) {
 	t.Parallel()
 	c := newSharedCenters(testutil.NewServer(t))
-	c.removeAdministrator(c.colleague).RequireStatus(http.StatusNoContent)
+	c.removeAdministrator(c.otherAdmin).RequireStatus(http.StatusNoContent)
 
 	for _, action := range []string{"deactivate", "reactivate"} {
-		c.admin.Post(c.keptCenter.BuildPath("/users/%s/%s", c.colleague.User.ID, action), nil).RequireStatus(http.StatusNoContent)
+		c.admin.Post(c.keptCenter.BuildPath("/users/%s/%s", c.otherAdmin.User.ID, action), nil).RequireStatus(http.StatusNoContent)
 	}
 
-	c.postTask(c.removedCenter, c.colleague.Employee.ID).RequireFieldError("assigneeEmployeeId")
+	c.postTask(c.removedCenter, c.otherAdmin.Employee.ID).RequireFieldError("assigneeEmployeeId")
 }
 
 func TestAddAdministrator_RestoresEmployeeRowAfterRemoval(t *testing.T) {
 	t.Parallel()
 	c := newSharedCenters(testutil.NewServer(t))
-	c.removeAdministrator(c.colleague).RequireStatus(http.StatusNoContent)
+	c.removeAdministrator(c.otherAdmin).RequireStatus(http.StatusNoContent)
 
-	c.admin.Post(c.removedCenter.BuildPath("/administrators"), testutil.JSON{"userId": c.colleague.User.ID}).RequireStatus(http.StatusNoContent)
+	c.admin.Post(c.removedCenter.BuildPath("/administrators"), testutil.JSON{"userId": c.otherAdmin.User.ID}).RequireStatus(http.StatusNoContent)
 
-	c.postTask(c.removedCenter, c.colleague.Employee.ID).RequireStatus(http.StatusCreated)
+	c.postTask(c.removedCenter, c.otherAdmin.Employee.ID).RequireStatus(http.StatusCreated)
 }
 
 func TestRemoveAdministrator_RefusesOnlyCenterOfUser(t *testing.T) {
@@ -93,7 +93,7 @@ func TestRemoveAdministrator_RefusesOnlyCenterOfUser(t *testing.T) {
 func TestRemoveAdministrator_RefusesLastAdministratorOfCenter(t *testing.T) {
 	t.Parallel()
 	c := newSharedCenters(testutil.NewServer(t))
-	c.removeAdministrator(c.colleague).RequireStatus(http.StatusNoContent)
+	c.removeAdministrator(c.otherAdmin).RequireStatus(http.StatusNoContent)
 
 	c.removeAdministrator(c.admin).RequireProblem(http.StatusConflict, "last_administrator")
 }
@@ -102,7 +102,7 @@ func TestRemoveAdministrator_RefusesUserOfUnmanagedCenter(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
 	c := newSharedCenters(server)
-	server.CreateCenter().AddStaffMember(c.colleague)
+	server.CreateCenter().AddStaffMember(c.otherAdmin)
 
-	c.removeAdministrator(c.colleague).RequireProblem(http.StatusForbidden, "forbidden")
+	c.removeAdministrator(c.otherAdmin).RequireProblem(http.StatusForbidden, "forbidden")
 }

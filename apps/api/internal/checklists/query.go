@@ -112,9 +112,7 @@ func filterByScope(db *gorm.DB, principal access.Principal, centerIDs ...uuid.UU
 func buildSearchCondition(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
 	staff := db.Table("employees").Select("user_id").Where("center_id = ?", centerID).
 		Where(database.MatchText(term, "(SELECT display_name FROM users WHERE id = user_id)"))
-	return db.Where("premises_id IN (?)", partners.SearchPremises(db, centerID, term).Select("id")).
-		Or("partner_id IN (?)", partners.SearchPartners(db, centerID, term).Select("id")).
-		Or("inspector_id IN (?)", staff)
+	return partners.MatchPremisesOrPartner(db, centerID, term).Or("inspector_id IN (?)", staff)
 }
 
 func selectChecklists(scope *gorm.DB) *gorm.DB {

@@ -107,8 +107,7 @@ func (s *Service) filterContracts(ctx context.Context, principal access.Principa
 	if filter.Search == nil {
 		return query
 	}
-	return query.Where(s.db.Where("premises_id IN (?)", partners.SearchPremises(s.db, centerID, *filter.Search).Select("id")).
-		Or("partner_id IN (?)", partners.SearchPartners(s.db, centerID, *filter.Search).Select("id")).
+	return query.Where(partners.MatchPremisesOrPartner(s.db, centerID, *filter.Search).
 		Or(database.MatchText(*filter.Search, "brand", "trade_category")))
 }
 

@@ -87,7 +87,7 @@ func (s *Service) filterEmployees(ctx context.Context, principal access.Principa
 	return database.FilterBySearch(selectEmployees(s.db.WithContext(ctx), centerID), search, searchColumns...)
 }
 
-// selectEmployees omits deleted accounts, whose rows remain without a membership.
+// selectEmployees omits deleted accounts and removed administrators, whose rows remain without a membership.
 func selectEmployees(db *gorm.DB, centerID uuid.UUID) *gorm.DB {
 	return db.Joins("JOIN center_memberships USING (user_id, center_id)").Where("center_id = ?", centerID)
 }

@@ -193,7 +193,7 @@ func TestListEvents_SearchesTitleAndPlace(t *testing.T) {
 	assert.Equal(t, []string{"Night market"}, f.listTitles(f.admin, "q=atrium"))
 }
 
-func TestCountEvents_CountsWhatCallerMaySee(t *testing.T) {
+func TestCountEvents_CountsEventsVisibleToCaller(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	partner := f.center.CreatePartner()

@@ -142,7 +142,7 @@ func (s *Service) filterPremises(ctx context.Context, principal access.Principal
 		return query
 	}
 	return query.Where(db.Where(database.MatchCode(*search, "search_code")).
-		Or("partner_id IN (?)", SearchPartners(db, centerID, *search).Select("id")))
+		Or("partner_id IN (?)", searchPartnerIDs(db, centerID, *search)))
 }
 
 func canReadTaxID(principal access.Principal) bool {

@@ -12,9 +12,15 @@ func SearchPremises(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
 	return db.Table("premises").Where("center_id = ?", centerID).Where(database.MatchCode(term, "search_code"))
 }
 
-// SearchPartners selects the partners of centerID whose company name contains term.
-func SearchPartners(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
-	return db.Table("partners").Where("center_id = ?", centerID).Where(database.MatchText(term, "company_name"))
+// MatchPremisesOrPartner holds when the unit code of premises_id or the company name of partner_id contains term.
+func MatchPremisesOrPartner(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
+	return db.Where("premises_id IN (?)", SearchPremises(db, centerID, term).Select("id")).
+		Or("partner_id IN (?)", searchPartnerIDs(db, centerID, term))
+}
+
+// searchPartnerIDs selects the IDs of the partners of centerID whose company name contains term.
+func searchPartnerIDs(db *gorm.DB, centerID uuid.UUID, term string) *gorm.DB {
+	return db.Table("partners").Select("id").Where("center_id = ?", centerID).Where(database.MatchText(term, "company_name"))
 }
 
 // FilterBySearch keeps the rows of query, which joins partners, whose partner matches term.

@@ -22,12 +22,12 @@ func (s *Service) CountTasks(ctx context.Context, principal access.Principal, ce
 		return openapi.TaskCounts{}, err
 	}
 	scope = scope.Session(&gorm.Session{})
-	selectFinished := func(status TaskStatus) *gorm.DB {
+	selectFinishedCount := func(status TaskStatus) *gorm.DB {
 		return db.Table("(?) AS finished", scope.Select("1").Where("status = ?", status).Limit(maxFinishedCount)).Select("count(*)")
 	}
 	var counts openapi.TaskCounts
 	err = db.Table("(?) AS open_counts", s.selectOpenCounts(scope, center)).
-		Select("*, (?) AS done, (?) AS cancelled", selectFinished(TaskDone), selectFinished(TaskCancelled)).Find(&counts).Error
+		Select("*, (?) AS done, (?) AS cancelled", selectFinishedCount(TaskDone), selectFinishedCount(TaskCancelled)).Find(&counts).Error
 	if err != nil {
 		return openapi.TaskCounts{}, fmt.Errorf("count tasks of center %s: %w", centerID, err)
 	}
@@ -36,10 +36,7 @@ func (s *Service) CountTasks(ctx context.Context, principal access.Principal, ce
 
 // countOpenTaskGroups is CountTasks without a search, and leaves Done and Cancelled at 0.
 func (s *Service) countOpenTaskGroups(ctx context.Context, center access.Center, isMine bool) (openapi.TaskCounts, error) {
-	scope, err := filterTasks(s.db.WithContext(ctx), center, TaskFilter{IsMine: isMine})
-	if err != nil {
-		return openapi.TaskCounts{}, err
-	}
+	scope := buildTaskScope(s.db.WithContext(ctx), center, isMine)
 	var counts openapi.TaskCounts
 	if err := s.selectOpenCounts(scope, center).Find(&counts).Error; err != nil {
 		return openapi.TaskCounts{}, fmt.Errorf("count open tasks of center %s: %w", center.ID, err)

@@ -116,12 +116,18 @@ func (s *Service) buildTaskView(principal access.Principal, task Task, ticket *T
 	return TaskView{Task: task, Ticket: ticket, IsOverdue: task.isOpen() && task.DueDate.Before(today)}
 }
 
+// buildTaskScope selects the tasks of center, or with isMine only those assigned to the caller.
+func buildTaskScope(db *gorm.DB, center access.Center, isMine bool) *gorm.DB {
+	query := db.Table("tasks").Where("center_id = ?", center.ID)
+	if isMine {
+		return query.Where("assignee_employee_id = ?", center.EmployeeID)
+	}
+	return query
+}
+
 // filterTasks applies every field of filter but Status.
 func filterTasks(db *gorm.DB, center access.Center, filter TaskFilter) (*gorm.DB, error) {
-	query := db.Table("tasks").Where("center_id = ?", center.ID)
-	if filter.IsMine {
-		query = query.Where("assignee_employee_id = ?", center.EmployeeID)
-	}
+	query := buildTaskScope(db, center, filter.IsMine)
 	if filter.Search == nil {
 		return query, nil
 	}

@@ -14,8 +14,8 @@ export function ChecklistAdminMenu({ checklist }: { checklist: ChecklistSummary 
   const deletionSheet = useDisclosure()
   const deletion = useApiAction(deleteChecklist, "Checklist deleted")
 
-  // Leaving first keeps the screen from reloading a record that no longer exists.
-  function leaveAndDelete(): void {
+  // Navigating back first keeps the screen from refetching the deleted checklist.
+  function deleteDraft(): void {
     navigation.goBack()
     void deletion.runAction(checklist.id)
   }
@@ -43,7 +43,7 @@ export function ChecklistAdminMenu({ checklist }: { checklist: ChecklistSummary 
         title="Delete this checklist?"
         message="It leaves everyone’s list, along with its points. This cannot be undone."
         confirmLabel="Yes, delete it"
-        onConfirm={leaveAndDelete}
+        onConfirm={deleteDraft}
       />
     </>
   )
